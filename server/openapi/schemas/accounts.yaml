@@ -1,0 +1,76 @@
+Contact:
+  type: object
+  additionalProperties: false
+  properties:
+    email: { type: string, maxLength: 254 }
+    phone: { type: string, maxLength: 40 }
+
+ContactVerification:
+  type: object
+  additionalProperties: false
+  required: [code]
+  properties:
+    email: { type: string, maxLength: 254 }
+    phone: { type: string, maxLength: 40 }
+    code: { type: string, pattern: '^[0-9]{6}$' }
+
+CodeRequestResult:
+  type: object
+  additionalProperties: false
+  required: [contact, resendAfterSeconds]
+  properties:
+    contact: { type: string, description: 'The contact in canonical form' }
+    resendAfterSeconds: { type: integer }
+
+Session:
+  type: object
+  additionalProperties: false
+  required: [token, user]
+  properties:
+    token: { type: string }
+    user: { $ref: '#/components/schemas/Account' }
+
+Account:
+  type: object
+  additionalProperties: false
+  required: [id, displayName, email, phone, role, city, language, avatar, notifyChannels, createdAt]
+  properties:
+    id: { $ref: '#/components/schemas/Id' }
+    displayName: { type: string, description: 'Empty until the member sets it' }
+    email: { type: string, nullable: true }
+    phone: { type: string, nullable: true }
+    role: { type: string, enum: [member, business, moderator] }
+    city: { $ref: '#/components/schemas/City' }
+    language: { $ref: '#/components/schemas/Language' }
+    avatar:
+      { anyOf: [{ $ref: '#/components/schemas/Photo' }, { $ref: '#/components/schemas/Null' }] }
+    notifyChannels: { $ref: '#/components/schemas/ChannelToggles' }
+    createdAt: { type: string, format: date-time }
+
+AccountChanges:
+  minProperties: 1
+  type: object
+  additionalProperties: false
+  properties:
+    displayName: { type: string, minLength: 1, maxLength: 50 }
+    city: { $ref: '#/components/schemas/City' }
+    language: { $ref: '#/components/schemas/Language' }
+    avatarId:
+      { anyOf: [{ $ref: '#/components/schemas/MediaId' }, { $ref: '#/components/schemas/Null' }] }
+
+Author:
+  type: object
+  additionalProperties: false
+  required: [id, displayName, avatar]
+  properties:
+    id: { $ref: '#/components/schemas/Id' }
+    displayName: { type: string }
+    avatar:
+      { anyOf: [{ $ref: '#/components/schemas/Photo' }, { $ref: '#/components/schemas/Null' }] }
+
+PushTokenInput:
+  type: object
+  additionalProperties: false
+  required: [pushToken]
+  properties:
+    pushToken: { type: string, minLength: 1, maxLength: 512 }

@@ -1,0 +1,238 @@
+Category:
+  {
+    type: string,
+    enum:
+      [restaurant, shop, entertainment, hotel, housing, hospital, pharmacy, state, taxi, rental],
+  }
+
+Subcategory:
+  {
+    type: string,
+    enum:
+      [
+        cafe,
+        grill,
+        seafood,
+        meze,
+        home_cooking,
+        fast_food,
+        bakery,
+        bar,
+        other,
+        bazaar,
+        mall,
+        market,
+        water_delivery,
+        gas_delivery,
+        clothing,
+        electronics,
+        gifts,
+        books,
+        home_goods,
+        beauty,
+        museum,
+        mosque,
+        palace,
+        ancient_site,
+        monument,
+        castle,
+        church,
+        historic_quarter,
+        park,
+        nature,
+        beach,
+        hamam,
+        gallery,
+        theatre,
+        nightlife,
+        sports,
+        boutique,
+        resort,
+        guesthouse,
+        hostel,
+        apartment,
+        villa,
+        room,
+        public_hospital,
+        private_hospital,
+        clinic,
+        dentist,
+        migration_directorate,
+        governorate,
+        municipality,
+        police,
+        post_office,
+        tax_office,
+        notary,
+        consulate,
+        car_rental,
+        scooter_rental,
+        bicycle_rental,
+        boat_rental,
+      ],
+  }
+
+PriceLevel: { type: integer, minimum: 1, maximum: 4 }
+
+TimeOfDay: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+
+OpeningHours:
+  type: object
+  additionalProperties: false
+  required: [day, open, close]
+  properties:
+    day:
+      {
+        type: integer,
+        minimum: 0,
+        maximum: 6,
+        description: '0 is Sunday. If close is not after open, it is on the next day.',
+      }
+    open: { $ref: '#/components/schemas/TimeOfDay' }
+    close: { $ref: '#/components/schemas/TimeOfDay' }
+
+ListingSummary:
+  type: object
+  additionalProperties: false
+  required:
+    [
+      id,
+      category,
+      subcategory,
+      name,
+      displayName,
+      city,
+      district,
+      lat,
+      lng,
+      hours,
+      priceLevel,
+      minPrice,
+      isOnDuty,
+      thumbUrl,
+      artwork,
+      ratingAvg,
+      ratingCount,
+    ]
+  properties:
+    id: { $ref: '#/components/schemas/Id' }
+    category: { $ref: '#/components/schemas/Category' }
+    subcategory: { $ref: '#/components/schemas/Subcategory' }
+    name: { type: string, description: 'The Turkish name' }
+    displayName: { type: string, description: 'The name in the requested language' }
+    city: { $ref: '#/components/schemas/City' }
+    district: { type: string, nullable: true }
+    lat: { $ref: '#/components/schemas/Latitude' }
+    lng: { $ref: '#/components/schemas/Longitude' }
+    hours:
+      {
+        type: array,
+        items: { $ref: '#/components/schemas/OpeningHours' },
+        nullable: true,
+        description: 'Null if unknown',
+      }
+    priceLevel: { type: integer, minimum: 1, maximum: 4, nullable: true }
+    minPrice: { type: number, nullable: true, description: 'The cheapest offer per night or day' }
+    isOnDuty: { type: boolean }
+    thumbUrl: { type: string, nullable: true }
+    artwork: { type: string, nullable: true, description: 'The name of an illustration in the app' }
+    ratingAvg: { type: number, nullable: true }
+    ratingCount: { type: integer }
+
+ListingPage:
+  type: object
+  additionalProperties: false
+  required: [items, nextCursor]
+  properties:
+    items: { type: array, items: { $ref: '#/components/schemas/ListingSummary' } }
+    nextCursor: { type: string, nullable: true }
+
+Listing:
+  type: object
+  additionalProperties: false
+  required:
+    [
+      id,
+      category,
+      subcategory,
+      name,
+      displayName,
+      city,
+      district,
+      lat,
+      lng,
+      hours,
+      priceLevel,
+      minPrice,
+      isOnDuty,
+      thumbUrl,
+      artwork,
+      ratingAvg,
+      ratingCount,
+      ownerId,
+      status,
+      alternativeNames,
+      description,
+      address,
+      phone,
+      website,
+      photos,
+      permitNumber,
+      attribution,
+      updatedAt,
+    ]
+  properties:
+    id: { $ref: '#/components/schemas/Id' }
+    category: { $ref: '#/components/schemas/Category' }
+    subcategory: { $ref: '#/components/schemas/Subcategory' }
+    name: { type: string, description: 'The Turkish name' }
+    displayName: { type: string, description: 'The name in the requested language' }
+    city: { $ref: '#/components/schemas/City' }
+    district: { type: string, nullable: true }
+    lat: { $ref: '#/components/schemas/Latitude' }
+    lng: { $ref: '#/components/schemas/Longitude' }
+    hours:
+      {
+        type: array,
+        items: { $ref: '#/components/schemas/OpeningHours' },
+        nullable: true,
+        description: 'Null if unknown',
+      }
+    priceLevel: { type: integer, minimum: 1, maximum: 4, nullable: true }
+    minPrice: { type: number, nullable: true, description: 'The cheapest offer per night or day' }
+    isOnDuty: { type: boolean }
+    thumbUrl: { type: string, nullable: true }
+    artwork: { type: string, nullable: true, description: 'The name of an illustration in the app' }
+    ratingAvg: { type: number, nullable: true }
+    ratingCount: { type: integer }
+    ownerId: { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
+    status: { $ref: '#/components/schemas/ListingStatus' }
+    alternativeNames: { type: array, items: { type: string } }
+    description: { type: string }
+    address: { type: string, nullable: true }
+    phone: { type: string, nullable: true }
+    website: { type: string, nullable: true }
+    photos: { type: array, items: { type: string } }
+    permitNumber: { type: string, nullable: true }
+    attribution: { type: string, nullable: true, description: 'The source of an imported listing' }
+    updatedAt: { type: string, format: date-time }
+
+ListingStatus: { type: string, enum: [pending, approved, rejected, hidden] }
+
+MapMarker:
+  type: object
+  additionalProperties: false
+  required: [count, lat, lng]
+  properties:
+    count: { type: integer }
+    lat: { $ref: '#/components/schemas/Latitude' }
+    lng: { $ref: '#/components/schemas/Longitude' }
+    listingId: { $ref: '#/components/schemas/Id' }
+    category: { $ref: '#/components/schemas/Category' }
+
+MapMarkerList:
+  type: object
+  additionalProperties: false
+  required: [items]
+  properties:
+    items: { type: array, items: { $ref: '#/components/schemas/MapMarker' } }

@@ -1,0 +1,22 @@
+MediaId: { type: string, pattern: '^[0-9a-f]{32}$' }
+
+Photo:
+  type: object
+  additionalProperties: false
+  required: [id, url, thumbUrl]
+  properties:
+    id: { $ref: '#/components/schemas/MediaId' }
+    url: { type: string }
+    thumbUrl: { type: string }
+
+Media:
+  type: object
+  additionalProperties: false
+  required: [id, type, url, thumbUrl, width, height]
+  properties:
+    id: { $ref: '#/components/schemas/MediaId' }
+    type: { type: string, enum: [photo, video] }
+    url: { type: string }
+    thumbUrl: { type: string }
+    width: { type: integer }
+    height: { type: integer }

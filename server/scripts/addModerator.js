@@ -1,0 +1,22 @@
+import { db } from '../src/db.js';
+import { ValidationError } from '../src/errors.js';
+import { grantModeratorRole } from '../src/services/accountService.js';
+import { normalizeContact } from '../src/utils/contacts.js';
+import { connectOrExit } from '../src/utils/databaseSetup.js';
+
+const [email = ''] = process.argv.slice(2);
+const connection = await connectOrExit();
+await connection.end();
+
+try {
+  const user = await grantModeratorRole(normalizeContact({ email }));
+  console.log(`Granted the moderator role: email=${user.email}`);
+} catch (error) {
+  if (!(error instanceof ValidationError)) {
+    throw error;
+  }
+  console.error(`Invalid e-mail address: "${email}"\nUsage: npm run moderator:add -- EMAIL`);
+  process.exitCode = 1;
+} finally {
+  await db.destroy();
+}

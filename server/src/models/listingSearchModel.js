@@ -1,0 +1,81 @@
+import { sortBy, uniqBy } from 'lodash-es';
+import { createPage, decodeNumericCursor, filterAfterCursor } from '../utils/paging.js';
+import { EXACT_NAME_POINTS } from '../utils/ranking.js';
+import { getPhraseTerm, getTag } from '../utils/searchTerms.js';
+import { applyListingFilters } from './listingFilters.js';
+import { LISTING_TERM_INDEX } from './listingIndexModel.js';
+import { LISTING_SUMMARY_COLUMNS } from './listingModel.js';
+import { selectByTerm, selectLeadingItems, selectPrefixMatches, TERM_ORDER } from './termIndex.js';
+
+/** Selects one page of the listings of `term`. `points` moves them up in the merged order. */
+function selectTermPage(connection, { term, points }, { search, ...filters }, { cursor, limit }) {
+  const tag = filters.subcategory ?? filters.category;
+  const wordGroups = tag ? [...search.wordGroups, [getTag(tag)]] : search.wordGroups;
+  const query = selectByTerm(connection, LISTING_TERM_INDEX, {
+    term,
+    city: filters.city,
+    wordGroups,
+  })
+    .select('itemId', connection.raw('terms.sort_key - ? AS result_key', [points]))
+    .modify(applyListingFilters, filters)
+    .orderBy(TERM_ORDER)
+    .limit(limit + 1);
+  if (cursor) {
+    const [resultKey, id] = decodeNumericCursor(cursor, 2);
+    filterAfterCursor(query, TERM_ORDER, [resultKey + points, id]);
+  }
+  return query;
+}
+
+/** Lists the matches of `filters.search` in the recommended order, with exact names moved up. */
+export async function searchListings(connection, filters, paging) {
+  const { phrase, terms } = filters.search;
+  const exactMatches = selectTermPage(
+    connection,
+    { term: getPhraseTerm(phrase), points: EXACT_NAME_POINTS },
+    filters,
+    paging,
+  );
+  const otherMatches = terms.map((term) =>
+    selectTermPage(connection, { term, points: 0 }, filters, paging).whereRaw(
+      'search_text NOT LIKE ?',
+      [`%| ${phrase} |%`],
+    ),
+  );
+  const rows = await connection
+    .select(...LISTING_SUMMARY_COLUMNS, 'resultKey')
+    .from(connection.unionAll([exactMatches, ...otherMatches], true).as('matches'))
+    .join('listings', 'listings.id', 'matches.itemId');
+
+  const sortedRows = sortBy(uniqBy(rows, 'id'), [
+    (row) => Number(row.resultKey),
+    (row) => Number(row.id),
+  ]);
+  return createPage(sortedRows, paging.limit, (row) => [row.resultKey, row.id]);
+}
+
+/** Returns the geocoder's candidates: the leading matches of `words` in `city` and nationwide. */
+export function findListingsByName(connection, { words, term, city, rowCount }) {
+  const exactMatches = selectByTerm(connection, LISTING_TERM_INDEX, {
+    term: getPhraseTerm(words.join(' ')),
+    city,
+  });
+  const prefixMatches = selectPrefixMatches(connection, LISTING_TERM_INDEX, { words, term, city });
+  return selectLeadingItems(
+    connection,
+    LISTING_TERM_INDEX,
+    [exactMatches, ...prefixMatches],
+    rowCount,
+  ).select(
+    'name',
+    'nameEn',
+    'nameRu',
+    'city',
+    'district',
+    'lat',
+    'lng',
+    'prominence',
+    'sortKey',
+    'searchText',
+  );
+}

@@ -1,0 +1,13 @@
+/**
+ * Records a moderator's action. Call it in the transaction that applies the action.
+ * @param {object} entry
+ * @param {string} entry.moderatorId
+ * @param {'approve' | 'reject' | 'create' | 'update' | 'delete' | 'reply' | 'close' | 'dismiss'
+ *   | 'remove' | 'suspend' | 'restore'} entry.action
+ * @param {string} entry.targetType
+ * @param {string} entry.targetId
+ * @param {string} [entry.reason]
+ */
+export function logModerationAction(transaction, entry) {
+  return transaction('moderationActions').insert({ ...entry, createdAt: new Date() });
+}

@@ -1,0 +1,40 @@
+import { countRows, insertRow } from '../db.js';
+import { fetchPage, sortNewestFirst } from '../utils/paging.js';
+import { excludeBlockedUsers } from './blockFilter.js';
+
+function selectVisibleNotifications(connection, userId) {
+  return connection('notifications')
+    .where({ userId })
+    .modify(excludeBlockedUsers, userId, 'notifications.actorId');
+}
+
+export function insertNotification(connection, { params, ...notification }) {
+  return insertRow(connection, 'notifications', {
+    ...notification,
+    params: JSON.stringify(params),
+    createdAt: new Date(),
+  });
+}
+
+export function listNotifications(connection, userId, paging) {
+  return fetchPage(
+    selectVisibleNotifications(connection, userId),
+    paging,
+    sortNewestFirst('notifications'),
+  );
+}
+
+export function countUnreadNotifications(connection, userId) {
+  return countRows(selectVisibleNotifications(connection, userId).where({ isRead: false }));
+}
+
+/** @param {{ userId: string, id?: string, link?: string }} condition */
+export function markNotificationsRead(connection, condition) {
+  return connection('notifications')
+    .where({ ...condition, isRead: false })
+    .update({ isRead: true });
+}
+
+export function deleteNotification(connection, notificationId) {
+  return connection('notifications').where({ id: notificationId }).delete();
+}

@@ -1,0 +1,51 @@
+import { DEFAULT_NOTIFICATION_SETTINGS } from '../constants/notifications.js';
+import { insertRow } from '../db.js';
+import { tokenizeText } from '../utils/searchText.js';
+
+const MAX_SEARCH_NAME_LENGTH = 200;
+
+/** The columns that `serializeAuthor` reads, for a query that joins `users`. */
+export const AUTHOR_COLUMNS = {
+  authorId: 'users.id',
+  authorName: 'users.displayName',
+  authorAvatarId: 'users.avatarId',
+};
+
+function addSearchName(fields) {
+  if (fields.displayName === undefined) {
+    return fields;
+  }
+  const searchName = tokenizeText(fields.displayName).join(' ').slice(0, MAX_SEARCH_NAME_LENGTH);
+  return { ...fields, searchName };
+}
+
+export function findUser(connection, userId) {
+  return connection('users').where({ id: userId }).first();
+}
+
+export function findUsers(connection, userIds) {
+  return connection('users').whereIn('id', userIds);
+}
+
+/** Locks the user's row, which serializes transactions that enforce a per-user limit. */
+export function lockUser(transaction, userId) {
+  return findUser(transaction, userId).forUpdate();
+}
+
+export function findUserByContact(connection, contact) {
+  return connection('users').where(contact.column, contact.value).first();
+}
+
+export async function insertUser(connection, fields) {
+  const userId = await insertRow(connection, 'users', {
+    notificationSettings: JSON.stringify(DEFAULT_NOTIFICATION_SETTINGS),
+    createdAt: new Date(),
+    ...addSearchName(fields),
+  });
+  return findUser(connection, userId);
+}
+
+export async function updateUser(connection, userId, changes) {
+  await connection('users').where({ id: userId }).update(addSearchName(changes));
+  return findUser(connection, userId);
+}

@@ -1,0 +1,64 @@
+import { round } from 'lodash-es';
+import { convertToLira } from '../utils/money.js';
+import { serializePhoto } from './mediaSerializer.js';
+
+/** Returns the name of a listing or place in `language`, or its Turkish name. */
+export function getDisplayName({ name, nameEn, nameRu }, language) {
+  return { en: nameEn, ru: nameRu ?? nameEn }[language] ?? name;
+}
+
+function serializeCommonFields(listing, { hours, photoIds }, language) {
+  return {
+    id: listing.id,
+    category: listing.category,
+    subcategory: listing.subcategory,
+    name: listing.name,
+    displayName: getDisplayName(listing, language),
+    city: listing.city,
+    district: listing.district,
+    lat: listing.lat,
+    lng: listing.lng,
+    hours,
+    priceLevel: listing.priceLevel,
+    minPrice: convertToLira(listing.minPriceKurus),
+    isOnDuty: listing.isOnDuty,
+    thumbUrl: serializePhoto(photoIds[0])?.thumbUrl ?? null,
+    artwork: listing.artwork,
+    ratingAvg: listing.ratingCount > 0 ? round(listing.ratingSum / listing.ratingCount, 1) : null,
+    ratingCount: listing.ratingCount,
+  };
+}
+
+/** @param {object} row A row selected with LISTING_SUMMARY_COLUMNS. */
+export function serializeListingSummary(row, language) {
+  return serializeCommonFields(
+    row,
+    { hours: JSON.parse(row.hours), photoIds: JSON.parse(row.photoIds) },
+    language,
+  );
+}
+
+/** @param {object} listing A listing as `findListing` returns it. */
+export function serializeListing(listing, language) {
+  return {
+    ...serializeCommonFields(listing, listing, language),
+    ownerId: listing.ownerId,
+    status: listing.status,
+    alternativeNames: listing.alternativeNames,
+    description:
+      { tr: listing.descriptionTr, ru: listing.descriptionRu }[language] ?? listing.description,
+    address: listing.address,
+    phone: listing.phone,
+    website: listing.website,
+    photos: listing.photoIds.map((photoId) => serializePhoto(photoId).url),
+    permitNumber: listing.permitNumber,
+    attribution: listing.attribution,
+    updatedAt: listing.updatedAt,
+  };
+}
+
+export function serializeMapMarker({ listingCount, idSum, latSum, lngSum, category }) {
+  const count = Number(listingCount);
+  const marker = { count, lat: round(latSum / count, 6), lng: round(lngSum / count, 6) };
+  return count === 1 ? { ...marker, listingId: idSum, category } : marker;
+}

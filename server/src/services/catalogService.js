@@ -1,0 +1,66 @@
+import { db } from '../db.js';
+import { assertFound, InvalidParameterError, NotFoundError } from '../errors.js';
+import { listLiveCells, listNearestListings } from '../models/listingGeoModel.js';
+import { listRecommendedListings } from '../models/listingListModel.js';
+import { findListing } from '../models/listingModel.js';
+import { searchListings } from '../models/listingSearchModel.js';
+import { listStoredCells, MAX_STORED_LEVEL } from '../models/mapCellModel.js';
+import { coverBounds } from '../utils/quadkeys.js';
+import { addSpellingCorrections, planSearch } from './searchPlanService.js';
+
+const MAX_MARKER_COUNT = 100;
+
+function fetchListings({ sort, ...filters }, paging) {
+  if (sort === 'nearest') {
+    return listNearestListings(db, filters, paging);
+  }
+  return filters.search
+    ? searchListings(db, filters, paging)
+    : listRecommendedListings(db, filters, paging);
+}
+
+function assertOrigin({ sort, lat, lng }) {
+  if (sort === 'nearest' && (lat === undefined || lng === undefined)) {
+    throw new InvalidParameterError(lat === undefined ? 'lat' : 'lng');
+  }
+}
+
+/** Lists approved listings. A query that matches nothing is retried with one typo allowed per word. */
+export async function listListings({ q, cursor, limit, ...filters }) {
+  assertOrigin(filters);
+  const paging = { cursor, limit };
+  if (!q?.trim()) {
+    return fetchListings(filters, paging);
+  }
+  const search = planSearch(q);
+  const page = await fetchListings({ ...filters, search }, paging);
+  if (page.items.length > 0) {
+    return page;
+  }
+  const correctedSearch = await addSpellingCorrections(search);
+  return correctedSearch ? fetchListings({ ...filters, search: correctedSearch }, paging) : page;
+}
+
+/** Returns a listing if it is approved, or if `viewer` is its owner or a moderator. */
+export async function getVisibleListing(listingId, viewer) {
+  const listing = assertFound(await findListing(db, listingId));
+  const canManage = viewer && (viewer.id === listing.ownerId || viewer.role === 'moderator');
+  if (listing.status !== 'approved' && !canManage) {
+    throw new NotFoundError();
+  }
+  return listing;
+}
+
+/** Groups the listings of a viewport into at most MAX_MARKER_COUNT grid cells. */
+export function listMapCells({ south, west, north, east, q, category }) {
+  if (south > north || west > east) {
+    throw new InvalidParameterError(south > north ? 'south' : 'west');
+  }
+  const bounds = { south, west, north, east };
+  const { level, cells } = coverBounds(bounds, MAX_MARKER_COUNT);
+  const search = q?.trim() ? planSearch(q) : undefined;
+  if (search || level > MAX_STORED_LEVEL) {
+    return listLiveCells(db, { category, search }, { bounds, level });
+  }
+  return listStoredCells(db, { level, cells, category });
+}

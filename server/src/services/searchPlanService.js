@@ -1,0 +1,86 @@
+import { sortBy, uniq } from 'lodash-es';
+import { db } from '../db.js';
+import { i18n, LANGUAGES } from '../i18n.js';
+import { findCorrections } from '../models/spellingModel.js';
+import { isAreaWord } from '../utils/areas.js';
+import { getTag, getWordTerm, MIN_PREFIX_LENGTH } from '../utils/searchTerms.js';
+import { tokenizeText } from '../utils/searchText.js';
+
+/**
+ * @typedef {object} SearchPlan
+ * @property {string} phrase The normalized query.
+ * @property {string[][]} wordGroups For each query word: the word, then its alternatives.
+ * @property {string[]} terms The index terms to read. Together they contain every match.
+ */
+
+const MAX_WORD_COUNT = 12;
+const MAX_CORRECTION_COUNT = 30;
+const MIN_KEYWORD_PREFIX_LENGTH = 3;
+// A prefix names a category once it is this share of the keyword: "eczane" of "eczaneler".
+const MIN_KEYWORD_PREFIX_RATIO = 0.55;
+
+function indexCategoryKeywords() {
+  const tagsByPrefix = new Map();
+  for (const language of LANGUAGES) {
+    const keywords = i18n.getResource(language, 'translation', 'categoryKeywords');
+    for (const [category, text] of Object.entries(keywords)) {
+      for (const keyword of tokenizeText(text)) {
+        const minLength = Math.max(
+          MIN_KEYWORD_PREFIX_LENGTH,
+          keyword.length * MIN_KEYWORD_PREFIX_RATIO,
+        );
+        for (let length = Math.ceil(minLength); length <= keyword.length; length += 1) {
+          const prefix = keyword.slice(0, length);
+          tagsByPrefix.set(prefix, uniq([...(tagsByPrefix.get(prefix) ?? []), getTag(category)]));
+        }
+      }
+    }
+  }
+  return tagsByPrefix;
+}
+
+const CATEGORY_TAGS_BY_PREFIX = indexCategoryKeywords();
+
+/**
+ * Returns the group whose terms to read. One letter is not indexed as a prefix, and an area name
+ * may match a listing's district, which is not indexed either. Of the remaining groups, long
+ * words with few alternatives have the fewest index rows.
+ */
+export function chooseLeadingGroup(wordGroups) {
+  return sortBy(wordGroups, [
+    ([word]) => word.length < MIN_PREFIX_LENGTH,
+    (alternatives) => alternatives.some(isAreaWord),
+    ([word]) => CATEGORY_TAGS_BY_PREFIX.has(word),
+    ([word]) => -word.length,
+  ])[0];
+}
+
+function createPlan(phrase, wordGroups) {
+  const terms = uniq((chooseLeadingGroup(wordGroups) ?? []).map(getWordTerm));
+  return { phrase, wordGroups, terms };
+}
+
+/** @returns {SearchPlan} A plan in which each word also matches the categories that it names. */
+export function planSearch(text) {
+  const words = tokenizeText(text);
+  const wordGroups = words
+    .slice(0, MAX_WORD_COUNT)
+    .map((word) => [word, ...(CATEGORY_TAGS_BY_PREFIX.get(word) ?? [])]);
+  return createPlan(words.join(' '), wordGroups);
+}
+
+/** Extends `plan` with the known words one edit away. Returns null if there are none. */
+export async function addSpellingCorrections(plan) {
+  const corrections = await findCorrections(
+    db,
+    plan.wordGroups.map(([word]) => word),
+  );
+  if (corrections.flat().length === 0) {
+    return null;
+  }
+  const wordGroups = plan.wordGroups.map((group, index) => [
+    ...group,
+    ...corrections[index].slice(0, MAX_CORRECTION_COUNT),
+  ]);
+  return createPlan(plan.phrase, wordGroups);
+}
