@@ -1,0 +1,14 @@
+import dotenv from 'dotenv';
+
+// Import this module before any module of src/. The process environment takes precedence over
+// server/.env, which takes precedence over defaults.env.
+for (const fileName of ['../.env', 'defaults.env']) {
+  dotenv.config({ path: new URL(fileName, import.meta.url), quiet: true });
+}
+
+/** Returns settings for a separate database on the same MySQL server, and its media directory. */
+export function getIsolatedSettings(suffix) {
+  const databaseUrl = new URL(process.env.DATABASE_URL);
+  databaseUrl.pathname += `_${suffix}`;
+  return { DATABASE_URL: databaseUrl.href, MEDIA_DIRECTORY: `storage/media_${suffix}` };
+}
