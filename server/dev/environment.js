@@ -1,3 +1,4 @@
+import path from 'node:path';
 import dotenv from 'dotenv';
 
 // Import this module before any module of src/. The process environment takes precedence over
@@ -9,6 +10,12 @@ for (const fileName of ['../.env', 'defaults.env']) {
 /** Returns settings for a separate database on the same MySQL server, and its media directory. */
 export function getIsolatedSettings(suffix) {
   const databaseUrl = new URL(process.env.DATABASE_URL);
-  databaseUrl.pathname += `_${suffix}`;
-  return { DATABASE_URL: databaseUrl.href, MEDIA_DIRECTORY: `storage/media_${suffix}` };
+  // A child process inherits settings that are already isolated.
+  if (!databaseUrl.pathname.endsWith(`_${suffix}`)) {
+    databaseUrl.pathname += `_${suffix}`;
+  }
+  return {
+    DATABASE_URL: databaseUrl.href,
+    MEDIA_DIRECTORY: path.join(import.meta.dirname, `../storage/media_${suffix}`),
+  };
 }

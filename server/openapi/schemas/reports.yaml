@@ -1,4 +1,8 @@
-ReportTargetType: { type: string, enum: [listing, tip] }
+ReportTargetType:
+  {
+    type: string,
+    enum: [listing, tip, ad, post, comment, galleryPhoto, member, meetProfile, message],
+  }
 
 ReportReason: { type: string, enum: [spam, incorrect, offensive, harassment, fraud, other] }
 

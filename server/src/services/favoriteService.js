@@ -2,6 +2,7 @@ import { db } from '../db.js';
 import { assertFound, ConflictError } from '../errors.js';
 import * as favoriteModel from '../models/favoriteModel.js';
 import { findApprovedListing } from '../models/listingModel.js';
+import { emitResourceChange } from '../realtime/emitter.js';
 import { enqueueNotification } from './notificationService.js';
 
 const MAX_FAVORITE_COUNT = 2000;
@@ -20,10 +21,8 @@ export async function addFavorite(key) {
 
 /** Notifies every member who saved the target. Call it where the target's `updatedAt` changes. */
 export async function notifyFavoriteChange(transaction, { targetType, targetId, name, link }) {
-  for (const userId of await favoriteModel.listFavoriteUserIds(transaction, {
-    targetType,
-    targetId,
-  })) {
+  const userIds = await favoriteModel.listFavoriteUserIds(transaction, { targetType, targetId });
+  for (const userId of userIds) {
     await enqueueNotification(transaction, {
       userId,
       topic: 'favorites',
@@ -32,4 +31,5 @@ export async function notifyFavoriteChange(transaction, { targetType, targetId, 
       link,
     });
   }
+  emitResourceChange(transaction, userIds, 'favorites');
 }

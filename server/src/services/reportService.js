@@ -2,7 +2,7 @@ import { db } from '../db.js';
 import { assertFound } from '../errors.js';
 import { findOpenReport, insertReport } from '../models/reportModel.js';
 import { lockUser } from '../models/userModel.js';
-import { REPORT_TARGETS } from './reportTargets.js';
+import { REPORT_TARGETS } from './reportTargets/index.js';
 
 /** Stores a report with a copy of its target, and returns its id. A repeat returns the open one. */
 export function createReport(report) {

@@ -1,11 +1,7 @@
-import { findApprovedListing } from '../models/listingModel.js';
-import { findVisibleTip } from '../models/tipModel.js';
+import { findApprovedListing } from '../../models/listingModel.js';
+import { findVisibleTip } from '../../models/tipModel.js';
 
-/**
- * The kinds of reportable content. `load` returns the author and a copy of the content, or
- * undefined if the reporter cannot see it.
- */
-export const REPORT_TARGETS = {
+export const catalogTargets = {
   listing: {
     async load(connection, listingId) {
       const listing = await findApprovedListing(connection, listingId);
