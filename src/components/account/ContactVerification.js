@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRequestCode } from '../../hooks/account/useAccount';
+import { Button, Icon, SegmentedControl, TextField } from '../ui';
+import { CodeStep } from './CodeStep';
+import { StepHeading } from './StepHeading';
+
+const INPUTS = {
+  phone: { icon: 'call-outline', inputMode: 'tel', autoComplete: 'tel' },
+  email: { icon: 'mail-outline', inputMode: 'email', autoComplete: 'email' },
+};
+
+/**
+ * Asks for a contact, sends it a code, and passes both to the mutation `verification`.
+ * `children` are shown below the contact form.
+ */
+export function ContactVerification({
+  title,
+  message,
+  contactTypes,
+  verification,
+  onVerified,
+  children,
+}) {
+  const { t } = useTranslation('account');
+  const requestCode = useRequestCode();
+  const [chosenType, setChosenType] = useState(null);
+  const [textByType, setTextByType] = useState({ phone: '', email: '' });
+  const [sentCode, setSentCode] = useState(null);
+  const contactType = chosenType ?? contactTypes[0];
+  const { icon, ...inputProps } = INPUTS[contactType];
+  const text = textByType[contactType];
+
+  function changeInput(type, nextText = textByType[type]) {
+    setChosenType(type);
+    setTextByType({ ...textByType, [type]: nextText });
+    requestCode.reset();
+  }
+
+  function sendCode() {
+    verification.reset();
+    requestCode.mutate(
+      { [contactType]: text },
+      {
+        onSuccess: ({ contact, resendAfterSeconds }) =>
+          setSentCode({ contact, resendAt: Date.now() + resendAfterSeconds * 1000 }),
+      },
+    );
+  }
+
+  if (sentCode) {
+    return (
+      <CodeStep
+        key={sentCode.resendAt}
+        {...sentCode}
+        error={(verification.error ?? requestCode.error)?.message}
+        isBusy={verification.isPending}
+        onSubmit={(code) =>
+          verification.mutate({ [contactType]: sentCode.contact, code }, { onSuccess: onVerified })
+        }
+        onResend={sendCode}
+        onChangeContact={() => setSentCode(null)}
+      />
+    );
+  }
+  return (
+    <>
+      <StepHeading title={title} message={message} />
+      {contactTypes.length > 1 && (
+        <SegmentedControl
+          options={contactTypes.map((value) => ({ value, label: t(`contact.${value}.name`) }))}
+          value={contactType}
+          onChange={changeInput}
+        />
+      )}
+      <TextField
+        key={contactType}
+        label={t(`contact.${contactType}.label`)}
+        placeholder={t(`contact.${contactType}.placeholder`)}
+        hint={contactType === 'phone' ? t('contact.phone.hint') : undefined}
+        leading={<Icon name={icon} size={20} color="textMuted" />}
+        value={text}
+        error={requestCode.error?.message}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onChangeText={(nextText) => changeInput(contactType, nextText)}
+        onSubmitEditing={sendCode}
+        {...inputProps}
+      />
+      <Button
+        label={t('code.send')}
+        disabled={!text.trim()}
+        isBusy={requestCode.isPending}
+        onPress={sendCode}
+      />
+      {children}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { CREATE_MENU } from '../../constants/menus';
+import { useUnreadNotificationCount } from '../../hooks/notifications/useNotifications';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
+import { showActions } from '../../modals/ActionsModal';
+import { Column, IconButton, Row, Text } from '../ui';
+
+export function HomeTopBar() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { guardWrite, isOffline } = useWriteGuard();
+  const unreadCount = useUnreadNotificationCount();
+
+  function openCreateMenu() {
+    const actions = CREATE_MENU.map(({ labelKey, route, ...appearance }) => ({
+      ...appearance,
+      label: t(labelKey),
+      disabled: isOffline,
+      onPress: guardWrite(() => navigation.navigate(route)),
+    }));
+    showActions({ title: t('home:create'), actions });
+  }
+
+  return (
+    <Row gap={6}>
+      <Column fill>
+        <Text role="heading" variant="heading" color="white" maxFontSizeMultiplier={1.2}>
+          {t('appName')}
+        </Text>
+      </Column>
+      <IconButton
+        variant="overlay"
+        icon="notifications-outline"
+        label={t('notifications:title')}
+        badgeCount={unreadCount}
+        onPress={() => navigation.navigate('Notifications')}
+      />
+      <IconButton
+        variant="overlay"
+        icon="add"
+        size={26}
+        label={t('home:create')}
+        onPress={openCreateMenu}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CATEGORIES } from '../../constants/categories';
+import { shadows } from '../../theme';
+import { CityButton } from '../catalog/CityButton';
+import { BackButton, Chip, ChipRow, OfflineBanner, Row, SearchField } from '../ui';
+
+export function MapToolbar({ hasBackButton, search, category, onCategoryChange }) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.toolbar, { top }]}>
+      <OfflineBanner />
+      <Row style={styles.searchRow}>
+        {hasBackButton && <BackButton variant="surface" style={styles.raised} />}
+        <SearchField
+          placeholder={t('catalog:map.search')}
+          value={search.text}
+          onChangeText={search.setText}
+          trailing={!hasBackButton && <CityButton isInHeader={false} />}
+          style={[styles.search, styles.raised]}
+        />
+      </Row>
+      <ChipRow>
+        <Chip label={t('all')} isSelected={!category} onPress={() => onCategoryChange(undefined)} />
+        {Object.entries(CATEGORIES).map(([name, { icon, color }]) => (
+          <Chip
+            key={name}
+            label={t(`catalog:categories.${name}.title`)}
+            icon={icon}
+            iconColor={color}
+            isSelected={name === category}
+            onPress={() => onCategoryChange(name)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { position: 'absolute', left: 0, right: 0 },
+  searchRow: { paddingHorizontal: 16, paddingTop: 8 },
+  search: { flex: 1 },
+  raised: { boxShadow: shadows.floating },
+});

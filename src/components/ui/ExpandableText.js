@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { Column } from './Column';
+import { Text } from './Text';
+
+const MAX_UNCOLLAPSED_LENGTH = 200;
+
+export function ExpandableText({ text }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = !isExpanded && text.length > MAX_UNCOLLAPSED_LENGTH;
+
+  if (!text) {
+    return null;
+  }
+  return (
+    <Column align="flex-start">
+      <Text selectable numberOfLines={isCollapsed ? 3 : undefined}>
+        {text}
+      </Text>
+      {isCollapsed && (
+        <Button
+          variant="link"
+          label={t('readMore')}
+          style={{ marginBottom: -10 }}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Column>
+  );
+}

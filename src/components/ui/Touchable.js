@@ -1,0 +1,19 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** A Pressable with the button role that dims while pressed or disabled. */
+export function Touchable({ style, disabled, onPress, ...props }) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => onPress?.()}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,53 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import * as accountApi from '../../api/account';
+import { useDevice } from '../../contexts/DeviceContext';
+import { OFFLINE_QUERY } from '../../services/offlineCache';
+import { signOut, startSession } from '../../services/sessionService';
+import { updateCurrentUser } from '../../stores/sessionStore';
+
+// The verification forms show their errors inline.
+const SILENT = { meta: { isSilent: true } };
+
+export function useServerConfig() {
+  return useQuery({ queryKey: ['config'], queryFn: accountApi.getServerConfig, ...OFFLINE_QUERY });
+}
+
+/** Returns the kinds of contact to which the server can send a code. */
+export function useContactTypes() {
+  const { data } = useServerConfig();
+  return data?.senders.includes('sms') ? ['phone', 'email'] : ['email'];
+}
+
+export function useRequestCode() {
+  return useMutation({ mutationFn: accountApi.requestCode, ...SILENT });
+}
+
+export function useSignIn() {
+  const device = useDevice();
+  return useMutation({
+    mutationFn: accountApi.verifyCode,
+    onSuccess: (session) => startSession(device, session),
+    ...SILENT,
+  });
+}
+
+export function useSignOut() {
+  const device = useDevice();
+  return useMutation({ mutationFn: () => signOut(device) });
+}
+
+export function useAddContact() {
+  return useMutation({
+    mutationFn: accountApi.addContact,
+    onSuccess: updateCurrentUser,
+    ...SILENT,
+  });
+}
+
+export function useUpdateAccount() {
+  return useMutation({
+    mutationFn: accountApi.updateAccount,
+    onSuccess: updateCurrentUser,
+    meta: { invalidates: ['account', 'tips'] },
+  });
+}

@@ -1,0 +1,6 @@
+import { useMutation } from '@tanstack/react-query';
+import { createReport } from '../../api/reports';
+
+export function useCreateReport() {
+  return useMutation({ mutationFn: createReport });
+}

@@ -1,0 +1,53 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ModalHost } from '../components/ui/ModalHost';
+import { useAccountSync } from '../hooks/account/useAccountSync';
+import { usePushNotifications } from '../hooks/notifications/usePushNotifications';
+import { useColors, useIsDarkMode } from '../theme';
+import { AccessGate } from './AccessGate';
+import { linking } from './linking';
+import { routes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+function RootStack() {
+  useAccountSync();
+  usePushNotifications();
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {routes.map(({ name, component, options, access, titleKey }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={options}
+          layout={({ children }) => (
+            <AccessGate access={access} titleKey={titleKey}>
+              {children}
+            </AccessGate>
+          )}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+export function RootNavigator() {
+  const colors = useColors();
+  const theme = {
+    ...DefaultTheme,
+    dark: useIsDarkMode(),
+    colors: { ...colors, card: colors.surface, notification: colors.badge },
+  };
+
+  return (
+    <NavigationContainer theme={theme} linking={linking}>
+      <ModalHost>
+        <RootStack />
+      </ModalHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { ContactVerification } from '../../components/account/ContactVerification';
+import { Screen, ScrollContent } from '../../components/ui';
+import { useAddContact } from '../../hooks/account/useAccount';
+import { showSuccessToast } from '../../services/toast';
+
+export function AddContactScreen({ navigation, route }) {
+  const { t } = useTranslation('account');
+  const { contactType } = route.params;
+
+  function handleVerified() {
+    showSuccessToast(t('contact.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <Screen title={t('profile.contacts')}>
+      <ScrollContent>
+        <ContactVerification
+          title={t(`contact.${contactType}.label`)}
+          message={t('contact.message')}
+          contactTypes={[contactType]}
+          verification={useAddContact()}
+          onVerified={handleVerified}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

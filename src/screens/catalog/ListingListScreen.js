@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CityButton } from '../../components/catalog/CityButton';
+import { ListingFilters } from '../../components/catalog/ListingFilters';
+import { ListingList } from '../../components/catalog/ListingList';
+import {
+  Button,
+  EmptyState,
+  FloatingButton,
+  Screen,
+  SearchField,
+  SegmentedControl,
+} from '../../components/ui';
+import { HEALTH_AND_STATE_CATEGORIES } from '../../constants/categories';
+import { useArea } from '../../hooks/catalog/useArea';
+import { useListings } from '../../hooks/catalog/useListings';
+import { useSearchText } from '../../hooks/useSearchText';
+import { getAreaName } from '../../utils/listingText';
+
+export function ListingListScreen({ navigation, route }) {
+  const { t } = useTranslation('catalog');
+  const { category } = route.params;
+  const area = useArea();
+  const { text, setText, q } = useSearchText();
+  const [filters, setFilters] = useState({});
+  const query = useListings({ city: area.city, district: area.district, category, q, ...filters });
+  const isHealthAndState = HEALTH_AND_STATE_CATEGORIES.includes(category);
+  const hasFilters = Boolean(q) || Object.values(filters).some(Boolean);
+
+  function changeFilters(changes) {
+    setFilters((currentFilters) => ({ ...currentFilters, ...changes }));
+  }
+
+  function changeCategory(nextCategory) {
+    changeFilters({ subcategory: undefined });
+    navigation.setParams({ category: nextCategory });
+  }
+
+  function clearFilters() {
+    setFilters({});
+    setText('');
+  }
+
+  const headerContent = (
+    <>
+      {isHealthAndState && (
+        <SegmentedControl
+          isInHeader
+          options={HEALTH_AND_STATE_CATEGORIES.map((value) => ({
+            value,
+            label: t(`categories.${value}.title`),
+          }))}
+          value={category}
+          onChange={changeCategory}
+        />
+      )}
+      <SearchField
+        placeholder={t(`categories.${category}.search`)}
+        value={text}
+        onChangeText={setText}
+      />
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      title={t('common:nothingFound')}
+      message={t(hasFilters ? 'list.emptyFiltered' : 'list.empty', { area: getAreaName(area) })}
+    >
+      {hasFilters && <Button label={t('common:clearFilters')} onPress={clearFilters} />}
+    </EmptyState>
+  );
+
+  return (
+    <Screen
+      title={t(isHealthAndState ? 'healthAndState' : `categories.${category}.title`)}
+      actions={<CityButton />}
+      headerContent={headerContent}
+    >
+      <ListingFilters category={category} filters={filters} onChange={changeFilters} />
+      <ListingList query={query} empty={emptyState} />
+      {query.data?.length > 0 && (
+        <FloatingButton
+          isCentered
+          isCompact
+          variant="selected"
+          icon="map"
+          label={t('common:tabs.map')}
+          onPress={() => navigation.navigate('ListingMap', { category })}
+        />
+      )}
+    </Screen>
+  );
+}

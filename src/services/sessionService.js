@@ -1,0 +1,53 @@
+import { revokeSession } from '../api/account';
+import { setCredentials } from '../api/client';
+import { resetMemberStores } from '../stores/persistedStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { openOfflineCache } from './offlineCache';
+import { queryClient } from './queryClient';
+import { connectRealtime, disconnectRealtime } from './realtime';
+
+const TOKEN_KEY = 'sessionToken';
+
+/** Removes the member's token, stores, cache and notifications from the device. */
+async function clearSession(device) {
+  setCredentials(null);
+  disconnectRealtime();
+  resetMemberStores();
+  queryClient.resetQueries();
+  await device.secureStore.removeItem(TOKEN_KEY);
+  await openOfflineCache();
+  await device.notifications.clearAll();
+}
+
+function activateToken(device, token) {
+  setCredentials({ token, onRevoked: () => clearSession(device) });
+  connectRealtime(token);
+}
+
+export async function restoreSession(device) {
+  const token = await device.secureStore.getItem(TOKEN_KEY);
+  const { user } = useSessionStore.getState();
+  // The keychain outlives a reinstall, and AsyncStorage can be restored from a backup without it.
+  if (Boolean(token) !== Boolean(user)) {
+    await clearSession(device);
+    return;
+  }
+  await openOfflineCache(user?.id);
+  if (token) {
+    activateToken(device, token);
+  }
+}
+
+export async function startSession(device, { token, user }) {
+  await device.secureStore.setItem(TOKEN_KEY, token);
+  activateToken(device, token);
+  useSessionStore.setState({ user });
+  await openOfflineCache(user.id);
+  queryClient.invalidateQueries();
+}
+
+/** Rejects, and keeps the session, if the server could not revoke it. */
+export async function signOut(device) {
+  await revokeSession();
+  await clearSession(device);
+}
