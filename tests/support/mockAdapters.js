@@ -1,0 +1,33 @@
+import { useImperativeHandle } from 'react';
+import { Pressable } from 'react-native';
+
+export function createMockAdapters({ token }) {
+  const showRegion = jest.fn();
+
+  function MapView({ ref, markers = [] }) {
+    useImperativeHandle(ref, () => ({ showRegion }));
+    return markers.map(({ key, label, onPress }) => (
+      <Pressable key={key} role="button" aria-label={label} onPress={onPress} />
+    ));
+  }
+
+  return {
+    MapView,
+    showRegion,
+    DateTimePicker: 'DateTimePicker',
+    WebView: 'WebView',
+    calendar: { addEvent: jest.fn(async () => true) },
+    notifications: {
+      requestPermission: jest.fn(async () => true),
+      showMessage: jest.fn(),
+      onOpen: jest.fn(),
+      clearAll: jest.fn(),
+    },
+    secureStore: { getItem: jest.fn(async () => token), setItem: jest.fn(), removeItem: jest.fn() },
+    pushService: null,
+    createFilePart: async (file) => file,
+    openSettings: jest.fn(),
+    setAppearance: jest.fn(),
+    shareText: jest.fn(),
+  };
+}
