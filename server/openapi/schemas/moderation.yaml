@@ -1,0 +1,1 @@
+QueueCounts: { type: object, additionalProperties: { type: integer } }
