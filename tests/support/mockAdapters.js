@@ -17,6 +17,15 @@ export function createMockAdapters({ token }) {
     DateTimePicker: 'DateTimePicker',
     WebView: 'WebView',
     calendar: { addEvent: jest.fn(async () => true) },
+    backgroundLocation: { start: jest.fn(async () => {}), stop: jest.fn(async () => {}) },
+    files: {
+      copyDraftFile: jest.fn(async (uri) => uri.split('/').pop()),
+      getDraftFileUri: jest.fn(async (fileName) => `file:///drafts/${fileName}`),
+      deleteDraftFile: jest.fn(async () => {}),
+      clearDraftFiles: jest.fn(async () => {}),
+      shareTextFile: jest.fn(async () => {}),
+      shareRemoteFile: jest.fn(async () => {}),
+    },
     notifications: {
       requestPermission: jest.fn(async () => true),
       showMessage: jest.fn(),

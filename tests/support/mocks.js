@@ -13,6 +13,8 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+
 jest.mock('expo-video', () => {
   const { useState } = require('react');
   const createVideoPlayer = jest.fn(() => ({
