@@ -59,7 +59,7 @@ export async function up(knex) {
     table.integer('prominence').notNullable().defaultTo(0);
     table.integer('sort_key').notNullable();
     table.string('search_text', 1000).collate('utf8mb4_bin').notNullable();
-    table.string('attribution', 200);
+    table.text('attribution');
     addInstant(table, 'edited_at');
     addInstant(table, 'created_at').notNullable();
     addInstant(table, 'updated_at').notNullable();

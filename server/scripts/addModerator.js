@@ -2,11 +2,10 @@ import { db } from '../src/db.js';
 import { ValidationError } from '../src/errors.js';
 import { grantModeratorRole } from '../src/services/accountService.js';
 import { normalizeContact } from '../src/utils/contacts.js';
-import { connectOrExit } from '../src/utils/databaseSetup.js';
+import { assertDatabaseReachable } from '../src/utils/databaseSetup.js';
 
 const [email = ''] = process.argv.slice(2);
-const connection = await connectOrExit();
-await connection.end();
+await assertDatabaseReachable();
 
 try {
   const user = await grantModeratorRole(normalizeContact({ email }));

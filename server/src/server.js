@@ -7,7 +7,7 @@ import { startScheduler } from './jobs/scheduler.js';
 import { logger } from './logger.js';
 import { startRealtime } from './realtime/socketServer.js';
 import { setSenders } from './senders/registry.js';
-import { connectOrExit } from './utils/databaseSetup.js';
+import { assertDatabaseReachable } from './utils/databaseSetup.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
@@ -17,8 +17,7 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
  * @param {{ senders: import('./senders/registry.js').Senders, middleware?: Function[] }} options
  */
 export async function startServer({ senders, middleware }) {
-  const connection = await connectOrExit();
-  await connection.end();
+  await assertDatabaseReachable();
   setSenders(senders);
 
   const httpServer = http.createServer(createApp({ middleware }));

@@ -8,7 +8,7 @@ import { connectRealtime, disconnectRealtime } from './realtime';
 
 const TOKEN_KEY = 'sessionToken';
 
-/** Removes the member's token, stores, cache and notifications from the device. */
+/** Removes the member's token, stores, cache, notifications and drafts from the device. */
 async function clearSession(device) {
   setCredentials(null);
   disconnectRealtime();
@@ -17,6 +17,7 @@ async function clearSession(device) {
   await device.secureStore.removeItem(TOKEN_KEY);
   await openOfflineCache();
   await device.notifications.clearAll();
+  await device.files.clearDraftFiles();
 }
 
 function activateToken(device, token) {

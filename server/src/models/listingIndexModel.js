@@ -1,5 +1,6 @@
 import { isEqual, uniqWith } from 'lodash-es';
 import { insertRows } from '../db.js';
+import { listIdentityKeys } from '../utils/listingIdentity.js';
 import { convertToWeekIntervals } from '../utils/openingHours.js';
 import { listNameWords } from '../utils/searchTerms.js';
 import { updateMapCells } from './mapCellModel.js';
@@ -13,8 +14,18 @@ function listIntervalRows({ id, hours }) {
   return intervals.map((interval) => ({ listingId: id, ...interval }));
 }
 
-/** Adds the approved ones of `listings` to the search, opening-hours and map tables. */
+function listIdentityRows(listing) {
+  return listIdentityKeys(listing).map((identityKey) => ({ identityKey, listingId: listing.id }));
+}
+
+/**
+ * Adds the approved ones of `listings` to the search, opening-hours and map tables. Listings of
+ * every status get identity keys, so that an import does not duplicate a hidden one.
+ */
 export async function addToIndexes(transaction, listings) {
+  await insertRows(transaction, 'listingIdentities', listings.flatMap(listIdentityRows), {
+    ignoreDuplicates: true,
+  });
   const approvedListings = listings.filter((listing) => listing.status === 'approved');
   if (approvedListings.length === 0) {
     return;

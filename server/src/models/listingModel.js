@@ -1,4 +1,5 @@
-import { compact, uniq } from 'lodash-es';
+import { compact } from 'lodash-es';
+import { listListingNames } from '../utils/listingIdentity.js';
 import { computeOpenHourMask } from '../utils/openingHours.js';
 import { getQuadkey } from '../utils/quadkeys.js';
 import { computeSortKey } from '../utils/ranking.js';
@@ -38,10 +39,6 @@ const DEFAULT_FIELDS = {
   ratingCount: 0,
   prominence: 0,
 };
-
-export function listListingNames(listing) {
-  return uniq(compact([listing.name, listing.nameEn, listing.nameRu, ...listing.alternativeNames]));
-}
 
 /** Recomputes the columns that derive from other fields. */
 function addDerivedFields(listing) {
@@ -108,6 +105,9 @@ export async function findListingSummaries(connection, listingIds) {
 }
 
 export async function insertListings(connection, fieldsList) {
+  if (fieldsList.length === 0) {
+    return [];
+  }
   const now = new Date();
   const listings = fieldsList.map((fields) =>
     addDerivedFields({ ...DEFAULT_FIELDS, createdAt: now, updatedAt: now, ...fields }),
@@ -125,4 +125,9 @@ export async function saveListing(connection, fields) {
 
 export function deleteListing(connection, listingId) {
   return connection('listings').where({ id: listingId }).delete();
+}
+
+export async function lockListings(transaction, listingIds) {
+  const rows = await transaction('listings').whereIn('id', listingIds).forUpdate();
+  return rows.map(parseListingRow);
 }

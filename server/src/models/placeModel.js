@@ -1,4 +1,4 @@
-import { compact, uniqBy } from 'lodash-es';
+import { compact, keyBy, uniqBy } from 'lodash-es';
 import { insertRows } from '../db.js';
 import { normalizeHouseNumber, parseAddress } from '../utils/addressText.js';
 import { POPULAR_CITIES } from '../utils/areas.js';
@@ -25,7 +25,7 @@ const PLACE_COLUMNS = [
 ];
 
 /** Places of one kind, name and area are the same place, whichever source supplies them. */
-export function getPlaceKey({ kind, city, district, quarter, name }) {
+function getPlaceKey({ kind, city, district, quarter, name }) {
   const { nameWords, contextWords, type } = parseAddress(name);
   const isStreet = kind === 'street';
   const area = tokenizeText(`${district ?? ''} ${quarter ?? ''}`);
@@ -53,7 +53,7 @@ function convertToRow({ kind, name, nameEn, nameRu, city, district, quarter, lat
   };
 }
 
-export function findPlacesByKey(connection, sourceKeys) {
+function findPlacesByKey(connection, sourceKeys) {
   return connection('places').whereIn('sourceKey', sourceKeys);
 }
 
@@ -109,14 +109,17 @@ export function findNearestPlace(connection, { kinds, origin, radiusMeters }) {
     .first(PLACE_COLUMNS);
 }
 
-export function insertHouseNumbers(connection, houses) {
-  const rows = houses.map(({ placeId, number, lat, lng }) => ({
-    placeId,
+/** @param {{ street: object, number: string, lat: number, lng: number }[]} houses Their streets are stored. */
+export async function insertHouses(connection, houses) {
+  const streetKeys = houses.map((house) => getPlaceKey(house.street));
+  const streetsByKey = keyBy(await findPlacesByKey(connection, streetKeys), 'sourceKey');
+  const rows = houses.map(({ number, lat, lng }, index) => ({
+    placeId: streetsByKey[streetKeys[index]].id,
     number: normalizeHouseNumber(number),
     lat,
     lng,
   }));
-  return insertRows(connection, 'houseNumbers', rows, { ignoreDuplicates: true });
+  await insertRows(connection, 'houseNumbers', rows, { ignoreDuplicates: true });
 }
 
 export function findHouses(connection, { placeIds, number }) {

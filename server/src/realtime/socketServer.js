@@ -4,7 +4,6 @@ import { config } from '../config.js';
 import { UnauthorizedError } from '../errors.js';
 import { logger } from '../logger.js';
 import { authenticateToken } from '../services/sessionService.js';
-import { registerChatHandlers } from './chatHandlers.js';
 import { getSessionRoom, getUserRoom, io } from './emitter.js';
 
 async function authenticateSocket(socket, next) {
@@ -19,7 +18,6 @@ async function authenticateSocket(socket, next) {
 
 function handleConnection(socket) {
   socket.join([getUserRoom(socket.data.userId), getSessionRoom(socket.data.sessionId)]);
-  registerChatHandlers(socket);
 }
 
 function connectRedis() {

@@ -1,5 +1,6 @@
-import { minBy } from 'lodash-es';
+import { groupBy, minBy } from 'lodash-es';
 import { getDistanceMeters } from './geo.js';
+import { createNearestFinder } from './pointIndex.js';
 import { tokenizeText } from './searchText.js';
 import { readSeedTable } from './seedData.js';
 
@@ -28,7 +29,17 @@ export const DISTRICTS = REFERENCE_PLACES.filter((place) => place.kind === 'dist
 
 const CITIES_BY_SLUG = new Map(CITIES.map((place) => [place.city, place]));
 const AREA_WORDS = new Set([...CITIES, ...DISTRICTS].flatMap((place) => tokenizeText(place.name)));
-const PLACES_WITH_DISTRICT = REFERENCE_PLACES.filter((place) => place.district);
+const DISTRICTS_BY_NAME = new Map(
+  Object.entries(groupBy(DISTRICTS, ({ name }) => getAreaSlug(name))),
+);
+const MAX_DISTRICT_RADIUS_METERS = 80_000;
+
+const findNearestPlace = createNearestFinder(REFERENCE_PLACES.filter((place) => place.district));
+
+/** Returns the same ASCII key for every spelling of a name, such as "uskudar". */
+export function getAreaSlug(name) {
+  return tokenizeText(name).join('');
+}
 
 export function getCity(slug) {
   return CITIES_BY_SLUG.get(slug);
@@ -45,8 +56,15 @@ export function isAreaWord(word) {
  * @param {string} [city] The province, if it is known.
  */
 export function findNearestArea(point, city) {
-  const candidates = city
-    ? PLACES_WITH_DISTRICT.filter((place) => place.city === city)
-    : PLACES_WITH_DISTRICT;
-  return minBy(candidates, (place) => getDistanceMeters(point, place));
+  return findNearestPlace(point, { isAccepted: (place) => !city || place.city === city });
+}
+
+/** Returns the district called `name` in any spelling, if `point` can lie in it. */
+export function findNamedDistrict(name, point) {
+  const district = minBy(DISTRICTS_BY_NAME.get(getAreaSlug(name)), (candidate) =>
+    getDistanceMeters(point, candidate),
+  );
+  return district && getDistanceMeters(point, district) <= MAX_DISTRICT_RADIUS_METERS
+    ? district
+    : undefined;
 }

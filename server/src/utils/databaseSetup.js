@@ -20,3 +20,8 @@ export async function connectOrExit({ selectDatabase = true } = {}) {
     process.exit(1);
   }
 }
+
+export async function assertDatabaseReachable() {
+  const connection = await connectOrExit();
+  await connection.end();
+}

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { db } from '../../src/db.js';
-import { insertHouseNumbers, insertNewPlaces } from '../../src/models/placeModel.js';
+import { insertHouses, insertNewPlaces } from '../../src/models/placeModel.js';
 import { guestApi } from '../support/api.js';
 import { createListing } from '../support/factories.js';
 
@@ -60,9 +60,7 @@ describe('GET /geocode', () => {
     async (q) => {
       await createStreets({ name: 'Defne Sokağı' });
       const street = await db('places').first();
-      await insertHouseNumbers(db, [
-        { placeId: street.id, number: '7/A', lat: 38.421, lng: 27.131 },
-      ]);
+      await insertHouses(db, [{ street, number: '7/A', lat: 38.421, lng: 27.131 }]);
 
       expect(await getFirstResult(q)).toMatchObject({ lat: 38.421, lng: 27.131 });
     },
