@@ -22,6 +22,20 @@
           { application/json: { schema: { $ref: '#/components/schemas/FavoriteListingPage' } } }
       default: { $ref: '#/components/responses/Error' }
 
+/favorites/events:
+  get:
+    operationId: listFavoriteEvents
+    summary: List saved events, newest first
+    parameters:
+      - $ref: '#/components/parameters/Cursor'
+      - $ref: '#/components/parameters/Limit'
+    responses:
+      '200':
+        description: OK
+        content:
+          { application/json: { schema: { $ref: '#/components/schemas/FavoriteEventPage' } } }
+      default: { $ref: '#/components/responses/Error' }
+
 /favorites/{targetType}/{id}:
   put:
     operationId: addFavorite

@@ -1,4 +1,4 @@
-FavoriteTargetType: { type: string, enum: [listing] }
+FavoriteTargetType: { type: string, enum: [listing, event] }
 
 FavoriteKey:
   type: object

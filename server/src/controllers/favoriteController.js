@@ -1,11 +1,16 @@
 import { db } from '../db.js';
 import * as favoriteModel from '../models/favoriteModel.js';
+import { serializeEventSummary } from '../serializers/eventSerializer.js';
 import { serializeListingSummary } from '../serializers/listingSerializer.js';
 import * as favoriteService from '../services/favoriteService.js';
 import { mapPage } from '../utils/paging.js';
 
 function getFavoriteKey({ user, params }) {
   return { userId: user.id, targetType: params.targetType, targetId: params.id };
+}
+
+function serializeFavorite(row) {
+  return { id: row.favoriteId, hasUpdate: row.updatedAt > row.lastSeenAt };
 }
 
 export async function listFavoriteKeys(request, response) {
@@ -16,9 +21,18 @@ export async function listFavoriteListings(request, response) {
   const page = await favoriteModel.listFavoriteListings(db, request.user.id, request.query);
   response.json(
     mapPage(page, (row) => ({
-      id: row.favoriteId,
-      hasUpdate: row.updatedAt > row.lastSeenAt,
+      ...serializeFavorite(row),
       listing: serializeListingSummary(row, request.language),
+    })),
+  );
+}
+
+export async function listFavoriteEvents(request, response) {
+  const page = await favoriteModel.listFavoriteEvents(db, request.user.id, request.query);
+  response.json(
+    mapPage(page, (row) => ({
+      ...serializeFavorite(row),
+      event: serializeEventSummary(row, request.language),
     })),
   );
 }

@@ -1,4 +1,5 @@
 import { fetchPage } from '../utils/paging.js';
+import { selectEventSummary } from './eventModel.js';
 import { LISTING_SUMMARY_COLUMNS } from './listingModel.js';
 
 const NEWEST_FIRST = [{ column: 'favorites.id', property: 'favoriteId', order: 'desc' }];
@@ -50,4 +51,9 @@ export function listFavoriteListings(connection, userId, paging) {
     .where('listings.status', 'approved')
     .select(LISTING_SUMMARY_COLUMNS);
   return fetchPage(query, paging, NEWEST_FIRST);
+}
+
+export function listFavoriteEvents(connection, userId, paging) {
+  const query = selectFavorites(connection, { userId, targetType: 'event', targetTable: 'events' });
+  return fetchPage(query.modify(selectEventSummary), paging, NEWEST_FIRST);
 }

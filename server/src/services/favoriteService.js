@@ -1,5 +1,6 @@
 import { db } from '../db.js';
 import { assertFound, ConflictError } from '../errors.js';
+import { findEvent } from '../models/eventModel.js';
 import * as favoriteModel from '../models/favoriteModel.js';
 import { findApprovedListing } from '../models/listingModel.js';
 import { emitResourceChange } from '../realtime/emitter.js';
@@ -7,7 +8,7 @@ import { enqueueNotification } from './notificationService.js';
 
 const MAX_FAVORITE_COUNT = 2000;
 
-const TARGET_FINDERS = { listing: findApprovedListing };
+const TARGET_FINDERS = { listing: findApprovedListing, event: findEvent };
 
 /** @param {import('../models/favoriteModel.js').FavoriteKey} key */
 export async function addFavorite(key) {
@@ -20,13 +21,16 @@ export async function addFavorite(key) {
 }
 
 /** Notifies every member who saved the target. Call it where the target's `updatedAt` changes. */
-export async function notifyFavoriteChange(transaction, { targetType, targetId, name, link }) {
+export async function notifyFavoriteChange(
+  transaction,
+  { targetType, targetId, type = 'favoriteUpdated', name, link },
+) {
   const userIds = await favoriteModel.listFavoriteUserIds(transaction, { targetType, targetId });
   for (const userId of userIds) {
     await enqueueNotification(transaction, {
       userId,
       topic: 'favorites',
-      type: 'favoriteUpdated',
+      type,
       params: { name },
       link,
     });

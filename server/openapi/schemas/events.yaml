@@ -1,0 +1,111 @@
+EventKind: { type: string, enum: [festival, concert, exhibition, other] }
+
+EventSummary:
+  type: object
+  additionalProperties: false
+  required: [id, title, kind, city, venueListingId, venueName, thumbUrl, startsAt, endsAt]
+  properties:
+    id: { $ref: '#/components/schemas/Id' }
+    title: { type: string }
+    kind: { $ref: '#/components/schemas/EventKind' }
+    city: { $ref: '#/components/schemas/City' }
+    venueListingId:
+      { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
+    venueName: { type: string }
+    thumbUrl: { type: string, nullable: true }
+    startsAt: { type: string, format: date-time }
+    endsAt: { type: string, format: date-time }
+
+EventPage:
+  type: object
+  additionalProperties: false
+  required: [items, nextCursor]
+  properties:
+    items: { type: array, items: { $ref: '#/components/schemas/EventSummary' } }
+    nextCursor: { type: string, nullable: true }
+
+Event:
+  type: object
+  additionalProperties: false
+  required:
+    [
+      id,
+      title,
+      kind,
+      city,
+      venueListingId,
+      venueName,
+      thumbUrl,
+      startsAt,
+      endsAt,
+      description,
+      locationName,
+      photo,
+      venue,
+      updatedAt,
+    ]
+  properties:
+    id: { $ref: '#/components/schemas/Id' }
+    title: { type: string }
+    kind: { $ref: '#/components/schemas/EventKind' }
+    city: { $ref: '#/components/schemas/City' }
+    venueListingId:
+      { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
+    venueName: { type: string }
+    thumbUrl: { type: string, nullable: true }
+    startsAt: { type: string, format: date-time }
+    endsAt: { type: string, format: date-time }
+    description: { type: string }
+    locationName: { type: string }
+    photo:
+      { anyOf: [{ $ref: '#/components/schemas/Photo' }, { $ref: '#/components/schemas/Null' }] }
+    venue:
+      {
+        anyOf:
+          [{ $ref: '#/components/schemas/ListingSummary' }, { $ref: '#/components/schemas/Null' }],
+      }
+    updatedAt: { type: string, format: date-time }
+
+CalendarDate: { type: string, format: date, pattern: '^2' }
+
+EventDateList:
+  type: object
+  additionalProperties: false
+  required: [items]
+  properties:
+    items: { type: array, items: { $ref: '#/components/schemas/CalendarDate' } }
+
+EventInput:
+  type: object
+  additionalProperties: false
+  required: [title, kind, city, description, startsAt, endsAt]
+  properties:
+    title: { type: string, minLength: 3, maxLength: 120 }
+    kind: { $ref: '#/components/schemas/EventKind' }
+    city: { $ref: '#/components/schemas/City' }
+    venueListingId:
+      { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
+    locationName:
+      { type: string, maxLength: 160, description: 'Shown when there is no venue listing' }
+    description: { type: string, minLength: 10, maxLength: 3000 }
+    photoId:
+      { anyOf: [{ $ref: '#/components/schemas/MediaId' }, { $ref: '#/components/schemas/Null' }] }
+    startsAt: { type: string, format: date-time, pattern: '^2' }
+    endsAt: { type: string, format: date-time, pattern: '^2' }
+
+FavoriteEvent:
+  type: object
+  additionalProperties: false
+  required: [id, hasUpdate, event]
+  properties:
+    id: { $ref: '#/components/schemas/Id' }
+    hasUpdate: { type: boolean }
+    event: { $ref: '#/components/schemas/EventSummary' }
+
+FavoriteEventPage:
+  type: object
+  additionalProperties: false
+  required: [items, nextCursor]
+  properties:
+    items: { type: array, items: { $ref: '#/components/schemas/FavoriteEvent' } }
+    nextCursor: { type: string, nullable: true }
