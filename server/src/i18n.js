@@ -24,5 +24,10 @@ await i18n.init({
 });
 
 export function translateText(language, key, params = {}) {
-  return i18n.t(key, { lng: language, count: params.count, replace: params });
+  return i18n.t(key, {
+    lng: language,
+    count: params.count,
+    context: params.context,
+    replace: params,
+  });
 }

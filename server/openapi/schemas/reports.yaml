@@ -15,3 +15,105 @@ ReportInput:
     targetId: { $ref: '#/components/schemas/Id' }
     reason: { $ref: '#/components/schemas/ReportReason' }
     details: { type: string, maxLength: 500 }
+
+ReportedContent:
+  type: object
+  additionalProperties: false
+  required: [title, text, media]
+  properties:
+    title: { type: string, nullable: true }
+    text: { type: string, nullable: true }
+    media: { type: array, items: { $ref: '#/components/schemas/Media' } }
+
+Report:
+  type: object
+  additionalProperties: false
+  required:
+    [
+      id,
+      targetType,
+      targetId,
+      reason,
+      details,
+      reporterName,
+      author,
+      isAuthorSuspended,
+      content,
+      createdAt,
+    ]
+  properties:
+    id: { $ref: '#/components/schemas/Id' }
+    targetType: { $ref: '#/components/schemas/ReportTargetType' }
+    targetId: { $ref: '#/components/schemas/Id' }
+    reason: { $ref: '#/components/schemas/ReportReason' }
+    details: { type: string, nullable: true }
+    reporterName: { type: string, nullable: true }
+    author:
+      { anyOf: [{ $ref: '#/components/schemas/Author' }, { $ref: '#/components/schemas/Null' }] }
+    isAuthorSuspended: { type: boolean }
+    content: { $ref: '#/components/schemas/ReportedContent' }
+    createdAt: { type: string, format: date-time }
+
+ReportPage:
+  type: object
+  additionalProperties: false
+  required: [items, nextCursor]
+  properties:
+    items: { type: array, items: { $ref: '#/components/schemas/Report' } }
+    nextCursor: { type: string, nullable: true }
+
+Suspension:
+  type: object
+  additionalProperties: false
+  required: [id, member, reason, suspendedAt]
+  properties:
+    id: { $ref: '#/components/schemas/Id' }
+    member: { $ref: '#/components/schemas/Author' }
+    reason: { type: string }
+    suspendedAt: { type: string, format: date-time }
+
+SuspensionPage:
+  type: object
+  additionalProperties: false
+  required: [items, nextCursor]
+  properties:
+    items: { type: array, items: { $ref: '#/components/schemas/Suspension' } }
+    nextCursor: { type: string, nullable: true }
+
+ModerationAction:
+  type: object
+  additionalProperties: false
+  required: [id, moderatorName, action, targetType, targetId, reason, createdAt]
+  properties:
+    id: { $ref: '#/components/schemas/Id' }
+    moderatorName: { type: string, nullable: true }
+    action:
+      {
+        type: string,
+        enum:
+          [
+            approve,
+            reject,
+            create,
+            update,
+            delete,
+            reply,
+            close,
+            dismiss,
+            remove,
+            suspend,
+            restore,
+          ],
+      }
+    targetType: { type: string }
+    targetId: { type: string }
+    reason: { type: string, nullable: true }
+    createdAt: { type: string, format: date-time }
+
+ModerationActionPage:
+  type: object
+  additionalProperties: false
+  required: [items, nextCursor]
+  properties:
+    items: { type: array, items: { $ref: '#/components/schemas/ModerationAction' } }
+    nextCursor: { type: string, nullable: true }

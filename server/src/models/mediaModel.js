@@ -23,3 +23,7 @@ export function lockUnattachedMediaIds(transaction, { createdBefore, limit }) {
 export function deleteMedia(transaction, mediaIds) {
   return transaction('media').whereIn('id', mediaIds).delete();
 }
+
+export function listUnattachedUserMediaIds(connection, userId) {
+  return connection('media').where({ userId, referenceCount: 0 }).pluck('id');
+}

@@ -1,3 +1,5 @@
+import { fetchPage, sortNewestFirst } from '../utils/paging.js';
+
 /**
  * Records a moderator's action. Call it in the transaction that applies the action.
  * @param {object} entry
@@ -10,4 +12,19 @@
  */
 export function logModerationAction(transaction, entry) {
   return transaction('moderationActions').insert({ ...entry, createdAt: new Date() });
+}
+
+export function listModerationActions(connection, paging) {
+  const query = connection('moderationActions')
+    .leftJoin('users', 'users.id', 'moderatorId')
+    .select(
+      'moderationActions.id',
+      'moderationActions.createdAt',
+      'action',
+      'targetType',
+      'targetId',
+      'reason',
+      { moderatorName: 'users.displayName' },
+    );
+  return fetchPage(query, paging, sortNewestFirst('moderationActions'));
 }

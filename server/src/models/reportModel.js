@@ -1,4 +1,6 @@
 import { insertRow } from '../db.js';
+import { fetchPage, sortOldestFirst } from '../utils/paging.js';
+import { AUTHOR_COLUMNS } from './userModel.js';
 
 export function findOpenReport(connection, { reporterId, targetType, targetId }) {
   return connection('reports').where({ reporterId, targetType, targetId, status: 'open' }).first();
@@ -10,4 +12,43 @@ export function insertReport(connection, { snapshot, ...report }) {
     snapshot: JSON.stringify(snapshot),
     createdAt: new Date(),
   });
+}
+
+export function lockReport(transaction, reportId) {
+  return transaction('reports').where({ id: reportId }).forUpdate().first();
+}
+
+export function listOpenReports(connection, paging) {
+  const query = connection('reports')
+    .leftJoin('users', 'users.id', 'reports.authorId')
+    .leftJoin({ reporters: 'users' }, 'reporters.id', 'reports.reporterId')
+    .where('reports.status', 'open')
+    .select('reports.*', AUTHOR_COLUMNS, 'users.suspendedAt', {
+      reporterName: 'reporters.displayName',
+    });
+  return fetchPage(query, paging, sortOldestFirst('reports'));
+}
+
+/** @param {{ id: string } | { targetType: string, targetId: string }} condition */
+export function resolveReports(transaction, condition) {
+  return transaction('reports').where(condition).update({ status: 'resolved' });
+}
+
+export function detachReportAuthor(transaction, authorId) {
+  return transaction('reports').where({ authorId }).update({ authorId: null });
+}
+
+/** Erases and returns the snapshots of resolved reports that have no author. */
+export async function eraseAuthorlessSnapshots(transaction) {
+  const reports = await transaction('reports')
+    .where({ status: 'resolved', authorId: null })
+    .whereNotNull('snapshot')
+    .forUpdate();
+  await transaction('reports')
+    .whereIn(
+      'id',
+      reports.map((report) => report.id),
+    )
+    .update({ snapshot: null });
+  return reports.map((report) => JSON.parse(report.snapshot));
 }

@@ -1,5 +1,6 @@
 import { DEFAULT_NOTIFICATION_SETTINGS } from '../constants/notifications.js';
 import { insertRow } from '../db.js';
+import { fetchPage, sortNewestFirst } from '../utils/paging.js';
 import { tokenizeText } from '../utils/searchText.js';
 
 const MAX_SEARCH_NAME_LENGTH = 200;
@@ -48,4 +49,15 @@ export async function insertUser(connection, fields) {
 export async function updateUser(connection, userId, changes) {
   await connection('users').where({ id: userId }).update(addSearchName(changes));
   return findUser(connection, userId);
+}
+
+export function listSuspendedUsers(connection, paging) {
+  const query = connection('users')
+    .whereNotNull('suspendedAt')
+    .select('id', 'suspendedAt', 'suspensionReason', AUTHOR_COLUMNS);
+  return fetchPage(query, paging, sortNewestFirst('users'));
+}
+
+export function deleteUser(transaction, userId) {
+  return transaction('users').where({ id: userId }).delete();
 }

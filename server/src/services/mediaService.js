@@ -2,7 +2,7 @@ import { compact, difference, uniq } from 'lodash-es';
 import { db } from '../db.js';
 import { ValidationError } from '../errors.js';
 import * as mediaModel from '../models/mediaModel.js';
-import { deleteMediaFiles } from '../utils/mediaFiles.js';
+import { copyMediaFiles, deleteMediaFiles, generateMediaId } from '../utils/mediaFiles.js';
 import { runAfterCommit } from '../utils/transactions.js';
 import { addToNow } from '../utils/turkeyTime.js';
 
@@ -38,6 +38,21 @@ export async function releaseMedia(transaction, mediaIds) {
 export async function replaceMedia(transaction, { userId, previousIds, nextIds }) {
   await attachMedia(transaction, { userId, mediaIds: difference(nextIds, previousIds) });
   await releaseMedia(transaction, difference(previousIds, nextIds));
+}
+
+/** Copies media under new ids. The copies have no owner and one reference. */
+export async function copyMedia(transaction, mediaIds) {
+  const copies = [];
+  for (const { id, type, width, height } of await mediaModel.lockMedia(
+    transaction,
+    compact(mediaIds),
+  )) {
+    const copy = { id: generateMediaId(), type, width, height };
+    await copyMediaFiles(id, copy.id);
+    await mediaModel.insertMedia(transaction, { ...copy, referenceCount: 1 });
+    copies.push(copy);
+  }
+  return copies;
 }
 
 /** Deletes uploads that are older than one day and were never attached. */

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { createReadStream, existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { config } from '../config.js';
@@ -28,4 +29,16 @@ export async function writeMediaFile(fileName, content) {
 export async function deleteMediaFiles(mediaIds) {
   const fileNames = mediaIds.flatMap((mediaId) => Object.values(getMediaFileNames(mediaId)));
   await Promise.all(fileNames.map((fileName) => fs.rm(getMediaPath(fileName), { force: true })));
+}
+
+export async function copyMediaFiles(sourceId, targetId) {
+  for (const [variant, fileName] of Object.entries(getMediaFileNames(sourceId))) {
+    // A photo has no video file, and a video has no thumbnail.
+    if (existsSync(getMediaPath(fileName))) {
+      await writeMediaFile(
+        getMediaFileNames(targetId)[variant],
+        createReadStream(getMediaPath(fileName)),
+      );
+    }
+  }
 }

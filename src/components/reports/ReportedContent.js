@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { openExternalUrl } from '../../services/externalApps';
+import { createThemedStyles, radii } from '../../theme';
+import { AuthorRow } from '../account/AuthorRow';
+import { Column, Icon, Picture, Row, Text, Touchable } from '../ui';
+
+/** The copy that was taken when the content was reported. */
+export function ReportedContent({ report: { author, isAuthorSuspended, content } }) {
+  const { t } = useTranslation('reports');
+  const styles = useStyles();
+
+  return (
+    <Column gap={8} style={styles.quote}>
+      {author && (
+        <AuthorRow
+          author={author}
+          subtitle={t(isAuthorSuspended ? 'queue.suspendedAuthor' : 'queue.author')}
+        />
+      )}
+      {Boolean(content.title) && <Text variant="bodyStrong">{content.title}</Text>}
+      {Boolean(content.text) && <Text selectable>{content.text}</Text>}
+      {content.media.length > 0 && (
+        <Row wrap>
+          {content.media.map(({ id, type, url, thumbUrl }, index) => (
+            <Touchable
+              key={id}
+              aria-label={t('queue.openFile', { number: index + 1 })}
+              style={styles.thumbnail}
+              onPress={() => openExternalUrl(url)}
+            >
+              <Picture source={thumbUrl} style={StyleSheet.absoluteFill} />
+              {type === 'video' && <Icon name="play-circle" size={36} color="white" />}
+            </Touchable>
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  quote: { padding: 12, borderRadius: radii.control, backgroundColor: colors.background },
+  thumbnail: {
+    width: 92,
+    height: 92,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: 10,
+  },
+}));
