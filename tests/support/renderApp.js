@@ -24,6 +24,8 @@ export async function renderApp({
     'GET /notifications/unread-count': { count: 0 },
     'GET /listings': buildPage(),
     'GET /tips': buildPage(),
+    'GET /home': { sights: [], events: [], tips: [] },
+    'GET /ads/banners': { items: [] },
     ...responses,
   });
   const adapters = { ...createMockAdapters({ token: user && 'token' }), ...adapterOverrides };

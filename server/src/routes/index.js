@@ -12,6 +12,7 @@ import { chatRouter } from './chatRoutes.js';
 import { eventRouter } from './eventRoutes.js';
 import { favoriteRouter } from './favoriteRoutes.js';
 import { galleryRouter } from './galleryRoutes.js';
+import { homeRouter } from './homeRoutes.js';
 import { listingRouter } from './listingRoutes.js';
 import { mediaRouter } from './mediaRoutes.js';
 import { meetRouter } from './meetRoutes.js';
@@ -37,6 +38,7 @@ export const routers = [
   notificationRouter,
   favoriteRouter,
   tipRouter,
+  homeRouter,
   businessRouter,
   bookingRouter,
   taxiRouter,

@@ -48,6 +48,6 @@ export function useUpdateAccount() {
   return useMutation({
     mutationFn: accountApi.updateAccount,
     onSuccess: updateCurrentUser,
-    meta: { invalidates: ['account', 'tips'] },
+    meta: { invalidates: ['account', 'tips', 'home', 'posts'] },
   });
 }

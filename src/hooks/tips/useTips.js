@@ -4,7 +4,7 @@ import { OFFLINE_QUERY } from '../../services/offlineCache';
 import { usePagedQuery } from '../usePagedQuery';
 
 // A tip changes its listing's rating.
-const meta = { invalidates: ['tips', 'listings', 'favorites'] };
+const meta = { invalidates: ['tips', 'listings', 'favorites', 'home'] };
 
 export function useTips(params) {
   return usePagedQuery({ queryKey: ['tips'], fetchPage: listTips, params, ...OFFLINE_QUERY });
