@@ -21,7 +21,21 @@
         schema: { type: boolean }
       - name: sort
         in: query
-        schema: { type: string, enum: [recommended, nearest] }
+        schema: { type: string, enum: [recommended, nearest, price] }
+      - name: from
+        in: query
+        description: With to, keeps the listings that have a free offer on every night
+        schema: { $ref: '#/components/schemas/BookingDate' }
+      - name: to
+        in: query
+        schema: { $ref: '#/components/schemas/BookingDate' }
+      - name: guests
+        in: query
+        schema: { type: integer, minimum: 1, maximum: 10 }
+      - name: maxPrice
+        in: query
+        description: Per night or day
+        schema: { type: number, minimum: 1, maximum: 10000000 }
       - name: lat
         in: query
         schema: { $ref: '#/components/schemas/Latitude' }
@@ -35,6 +49,17 @@
         description: OK
         content: { application/json: { schema: { $ref: '#/components/schemas/ListingPage' } } }
       default: { $ref: '#/components/responses/Error' }
+  post:
+    operationId: submitListing
+    summary: Submit a business for review
+    requestBody:
+      required: true
+      content: { application/json: { schema: { $ref: '#/components/schemas/ListingInput' } } }
+    responses:
+      '201':
+        description: Created
+        content: { application/json: { schema: { $ref: '#/components/schemas/OwnedListing' } } }
+      default: { $ref: '#/components/responses/Error' }
 
 /listings/{id}:
   get:
@@ -47,6 +72,41 @@
       '200':
         description: OK
         content: { application/json: { schema: { $ref: '#/components/schemas/Listing' } } }
+      default: { $ref: '#/components/responses/Error' }
+  put:
+    operationId: reviseListing
+    summary: Submit an edit of an own listing. Its approved version stays public.
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    requestBody:
+      required: true
+      content: { application/json: { schema: { $ref: '#/components/schemas/ListingInput' } } }
+    responses:
+      '200':
+        description: OK
+        content: { application/json: { schema: { $ref: '#/components/schemas/OwnedListing' } } }
+      default: { $ref: '#/components/responses/Error' }
+  patch:
+    operationId: updateListingAvailability
+    summary: Hide or show an own listing, or set a taxi operator's duty
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    requestBody:
+      required: true
+      content:
+        { application/json: { schema: { $ref: '#/components/schemas/ListingAvailability' } } }
+    responses:
+      '200':
+        description: OK
+        content: { application/json: { schema: { $ref: '#/components/schemas/OwnedListing' } } }
+      default: { $ref: '#/components/responses/Error' }
+  delete:
+    operationId: deleteOwnedListing
+    summary: Delete an own listing that has never had a booking or taxi request
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    responses:
+      '204': { $ref: '#/components/responses/NoContent' }
       default: { $ref: '#/components/responses/Error' }
 
 /map:

@@ -1,1 +1,3 @@
-export const adJobs = [];
+import { expireAds } from '../services/adService.js';
+
+export const adJobs = [expireAds];

@@ -1,4 +1,5 @@
 import { getHourBit, getMinuteOfWeek } from '../utils/openingHours.js';
+import { hasOfferFilters, selectLowestPrice } from './offerFilters.js';
 import { filterByWords } from './termIndex.js';
 
 const EQUALITY_FILTERS = ['city', 'district', 'category', 'subcategory', 'priceLevel'];
@@ -36,6 +37,14 @@ export function applyListingFilters(query, filters) {
   }
   if (filters.openNow) {
     filterOpenNow(query);
+  }
+  if (filters.isOwnerless) {
+    query.whereNull('listings.ownerId');
+  }
+  if (hasOfferFilters(filters)) {
+    query
+      .whereNotNull('listings.minPriceKurus')
+      .whereRaw('? IS NOT NULL', [selectLowestPrice(query.client, filters)]);
   }
   if (filters.search) {
     filterBySearch(query, filters.search);

@@ -38,6 +38,11 @@ export function serializeListingSummary(row, language) {
   );
 }
 
+/** @param {object} row A row of `selectWithListingAndMember`, whose `id` is not the listing's. */
+export function serializeJoinedListing(row, language) {
+  return serializeListingSummary({ ...row, id: row.listingId }, language);
+}
+
 /** @param {object} listing A listing as `findListing` returns it. */
 export function serializeListing(listing, language) {
   return {

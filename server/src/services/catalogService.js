@@ -1,10 +1,14 @@
 import { db } from '../db.js';
 import { assertFound, InvalidParameterError, NotFoundError } from '../errors.js';
 import { listLiveCells, listNearestListings } from '../models/listingGeoModel.js';
-import { listRecommendedListings } from '../models/listingListModel.js';
+import { listCheapestListings, listRecommendedListings } from '../models/listingListModel.js';
 import { findListing } from '../models/listingModel.js';
 import { searchListings } from '../models/listingSearchModel.js';
 import { listStoredCells, MAX_STORED_LEVEL } from '../models/mapCellModel.js';
+import { hasOfferFilters } from '../models/offerFilters.js';
+import { listLowestPrices } from '../models/offerModel.js';
+import { assertSearchDates } from '../utils/bookingDates.js';
+import { mapPage } from '../utils/paging.js';
 import { coverBounds } from '../utils/quadkeys.js';
 import { addSpellingCorrections, planSearch } from './searchPlanService.js';
 
@@ -13,6 +17,9 @@ const MAX_MARKER_COUNT = 100;
 function fetchListings({ sort, ...filters }, paging) {
   if (sort === 'nearest') {
     return listNearestListings(db, filters, paging);
+  }
+  if (sort === 'price') {
+    return listCheapestListings(db, filters, paging);
   }
   return filters.search
     ? searchListings(db, filters, paging)
@@ -25,9 +32,8 @@ function assertOrigin({ sort, lat, lng }) {
   }
 }
 
-/** Lists approved listings. A query that matches nothing is retried with one typo allowed per word. */
-export async function listListings({ q, cursor, limit, ...filters }) {
-  assertOrigin(filters);
+/** A query that matches nothing is retried with one typo allowed per word. */
+async function fetchMatchingListings({ q, cursor, limit, ...filters }) {
   const paging = { cursor, limit };
   if (!q?.trim()) {
     return fetchListings(filters, paging);
@@ -39,6 +45,22 @@ export async function listListings({ q, cursor, limit, ...filters }) {
   }
   const correctedSearch = await addSpellingCorrections(search);
   return correctedSearch ? fetchListings({ ...filters, search: correctedSearch }, paging) : page;
+}
+
+/** Lists approved listings. With offer filters, `minPriceKurus` is that of the matching offers. */
+export async function listListings(parameters) {
+  assertOrigin(parameters);
+  assertSearchDates(parameters);
+  const page = await fetchMatchingListings(parameters);
+  if (!hasOfferFilters(parameters)) {
+    return page;
+  }
+  const prices = await listLowestPrices(
+    db,
+    page.items.map(({ id }) => id),
+    parameters,
+  );
+  return mapPage(page, (row) => ({ ...row, ...prices.find(({ id }) => id === row.id) }));
 }
 
 /** Returns a listing if it is approved, or if `viewer` is its owner or a moderator. */

@@ -1,5 +1,6 @@
 import { db } from '../db.js';
 import { assertFound, NotFoundError, ValidationError } from '../errors.js';
+import { hasCompletedBooking } from '../models/bookingModel.js';
 import { lockListing } from '../models/listingModel.js';
 import * as tipModel from '../models/tipModel.js';
 import { updateListing } from './listingService.js';
@@ -22,7 +23,11 @@ async function insertListingTip(transaction, tip) {
   if (tip.rating && listing.ownerId === tip.userId) {
     throw new ValidationError('ownListingRating', { field: 'rating' });
   }
-  const tipId = await tipModel.insertTip(transaction, { ...tip, city: listing.city });
+  const tipId = await tipModel.insertTip(transaction, {
+    ...tip,
+    city: listing.city,
+    isFromBooking: await hasCompletedBooking(transaction, tip),
+  });
   await refreshListingRating(transaction, listing.id);
   return tipId;
 }

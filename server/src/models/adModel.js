@@ -1,0 +1,144 @@
+import { uniq } from 'lodash-es';
+import { countRows, insertRow } from '../db.js';
+import { fetchPage, sortNewestFirst } from '../utils/paging.js';
+import { tokenizeText } from '../utils/searchText.js';
+import { excludeBlockedUsers } from './blockFilter.js';
+import { AUTHOR_COLUMNS } from './userModel.js';
+
+const LATEST_PUBLISHED_FIRST = [
+  { column: 'ads.publishedAt', order: 'desc' },
+  { column: 'ads.id', order: 'desc' },
+];
+const EARLIEST_SUBMITTED_FIRST = [
+  { column: 'ads.submittedAt', order: 'asc' },
+  { column: 'ads.id', order: 'asc' },
+];
+
+function selectAds(connection) {
+  return connection('ads')
+    .joinRaw('STRAIGHT_JOIN users ON users.id = ads.user_id')
+    .select('ads.*', AUTHOR_COLUMNS);
+}
+
+function filterActiveAds(query) {
+  query.where('ads.status', 'active').where('ads.expiresAt', '>', new Date());
+}
+
+function selectPublicAds(connection, viewerId) {
+  return selectAds(connection)
+    .modify(filterActiveAds)
+    .whereNull('users.suspendedAt')
+    .modify(excludeBlockedUsers, viewerId, 'ads.userId');
+}
+
+/** Every word of `text` must start a word of the ad. Text without words matches nothing. */
+function filterBySearchText(query, text) {
+  const words = tokenizeText(text);
+  if (words.length === 0) {
+    query.where(false);
+  }
+  for (const word of words) {
+    query.where('ads.searchText', 'like', `% ${word}%`);
+  }
+}
+
+export function listPublicAds(connection, viewerId, { q, city, category, ...paging }) {
+  const query = selectPublicAds(connection, viewerId);
+  if (city) {
+    query.where('ads.city', city);
+  }
+  if (category) {
+    query.where('ads.category', category);
+  }
+  if (q?.trim()) {
+    filterBySearchText(query, q);
+  }
+  return fetchPage(query, paging, LATEST_PUBLISHED_FIRST);
+}
+
+export function selectUserAds(connection, userId) {
+  return selectAds(connection).where({ userId });
+}
+
+export function listUserAds(connection, userId, paging) {
+  return fetchPage(selectUserAds(connection, userId), paging, sortNewestFirst('ads'));
+}
+
+export function listPendingAds(connection, paging) {
+  return fetchPage(
+    selectAds(connection).where({ status: 'pending' }),
+    paging,
+    EARLIEST_SUBMITTED_FIRST,
+  );
+}
+
+export function findAd(connection, adId) {
+  return selectAds(connection).where('ads.id', adId).first();
+}
+
+export function findPublicAd(connection, adId, viewerId) {
+  return selectPublicAds(connection, viewerId).where('ads.id', adId).first();
+}
+
+export function findAdByClientKey(connection, { userId, clientKey }) {
+  return selectAds(connection).where({ userId, clientKey }).first();
+}
+
+export function lockAd(transaction, adId) {
+  return transaction('ads').where({ id: adId }).first().forUpdate();
+}
+
+export function listExpiredAdIds(connection) {
+  return connection('ads')
+    .where({ status: 'active' })
+    .where('expiresAt', '<=', new Date())
+    .pluck('id');
+}
+
+/** Counts a user's pending and active ads, other than `excludedAdId`. */
+export function countOpenAds(connection, { userId, excludedAdId = null }) {
+  return countRows(
+    connection('ads')
+      .where({ userId })
+      .whereNot({ id: excludedAdId })
+      .where((query) => query.where({ status: 'pending' }).orWhere(filterActiveAds)),
+  );
+}
+
+function convertContentToRow(content) {
+  const words = uniq(tokenizeText(`${content.title} ${content.description}`));
+  return {
+    ...content,
+    photoIds: JSON.stringify(content.photoIds),
+    searchText: ` ${words.join(' ')}`,
+  };
+}
+
+export function insertAd(connection, ad) {
+  return insertRow(connection, 'ads', {
+    status: 'pending',
+    submittedAt: new Date(),
+    ...convertContentToRow(ad),
+  });
+}
+
+export function updateAd(connection, adId, changes) {
+  return connection('ads').where({ id: adId }).update(changes);
+}
+
+/** Stores `content` as the next version of `ad`, which then waits for review. */
+export function saveAdVersion(connection, ad, content) {
+  return updateAd(connection, ad.id, {
+    ...convertContentToRow(content),
+    version: ad.version + 1,
+    status: 'pending',
+    rejectReason: null,
+    submittedAt: new Date(),
+    publishedAt: null,
+    expiresAt: null,
+  });
+}
+
+export function deleteAd(connection, adId) {
+  return connection('ads').where({ id: adId }).delete();
+}

@@ -1,0 +1,101 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { db } from '../../src/db.js';
+import * as bookingData from '../../src/services/accountData/bookingData.js';
+import * as businessData from '../../src/services/accountData/businessData.js';
+import { createClient, listNotifications } from '../support/api.js';
+import {
+  buildBookingInput,
+  buildTaxiInput,
+  createHotel,
+  createOffer,
+  createTaxiOperator,
+  requestBooking,
+  requestTaxi,
+} from '../support/bookingFactories.js';
+import { listListingNames } from '../support/catalog.js';
+import { createPhoto } from '../support/factories.js';
+import { createMember } from '../support/members.js';
+import { startReleaseServer } from '../support/processes.js';
+
+let owner;
+let member;
+let hotel;
+let operator;
+
+beforeEach(async () => {
+  [owner, member] = [await createMember(), await createMember()];
+  [hotel, operator] = [await createHotel(owner), await createTaxiOperator(owner)];
+});
+
+describe('a server restart', () => {
+  it('applies the deadlines that passed while the server was down', async () => {
+    const firstServer = await startReleaseServer();
+    const client = createClient(member.token, firstServer.url);
+    await client.post('/bookings').send(buildBookingInput(hotel)).expect(201);
+    await client.post('/taxi').send(buildTaxiInput(operator)).expect(201);
+    await firstServer.stop('SIGKILL');
+    await db('bookings').update({ expiresAt: new Date() });
+    await db('taxiRequests').update({ expiresAt: new Date() });
+
+    await startReleaseServer();
+
+    await expect
+      .poll(() => db('bookings').pluck('status'), { timeout: 15_000 })
+      .toEqual(['declined']);
+    await expect
+      .poll(() => db('taxiRequests').pluck('status'), { timeout: 15_000 })
+      .toEqual(['expired']);
+  });
+});
+
+describe('account data', () => {
+  beforeEach(async () => {
+    await requestBooking(member, hotel, { note: 'We land late.' });
+    await requestTaxi(member, operator);
+  });
+
+  it('cancels and anonymizes the requests of a deleted member', async () => {
+    await db.transaction((transaction) => bookingData.deleteUserData(transaction, member.id));
+
+    expect((await owner.api.get(`/listings/${hotel.id}/bookings`)).body.items).toMatchObject([
+      { status: 'cancelled', member: null, note: '' },
+    ]);
+    expect((await owner.api.get(`/listings/${operator.id}/taxi`)).body.items).toMatchObject([
+      { status: 'cancelled', member: null, pickup: null },
+    ]);
+  });
+
+  it('tells the member when a deleted owner’s requests are cancelled', async () => {
+    await db.transaction((transaction) => bookingData.deleteUserData(transaction, owner.id));
+
+    expect(await listNotifications(member)).toMatchObject([
+      { type: 'taxiCancelled' },
+      { type: 'bookingCancelled' },
+    ]);
+  });
+
+  it('hides the listings of a deleted owner and deletes their photos', async () => {
+    await createOffer(hotel, { photoId: (await createPhoto(owner)).id });
+
+    await db.transaction((transaction) => businessData.deleteUserData(transaction, owner.id));
+
+    expect(await listListingNames()).toEqual([]);
+    expect(await db('media')).toEqual([]);
+  });
+
+  it('exports the requests that a member made, not those that an owner received', async () => {
+    expect((await bookingData.exportUserData(db, member.id)).bookings).toMatchObject([
+      { note: 'We land late.' },
+    ]);
+    expect(await bookingData.exportUserData(db, owner.id)).toEqual({
+      bookings: [],
+      taxiRequests: [],
+    });
+  });
+
+  it('exports an owner’s listings with their offers', async () => {
+    const { listings } = await businessData.exportUserData(db, owner.id);
+
+    expect(listings).toMatchObject([{ offers: [{ name: 'Sea-view double' }] }, { offers: [] }]);
+  });
+});
