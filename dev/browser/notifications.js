@@ -1,9 +1,12 @@
 import { showSuccessToast } from '../../src/services/toast';
 
-/** Shows notifications as toasts, which cannot be tapped. */
+const SCHEDULE_KEY = 'scheduledNotifications';
+
+/** Shows notifications as toasts, which cannot be tapped. Scheduled ones are only recorded. */
 export const notifications = {
   requestPermission: async () => true,
   showMessage: ({ title }) => showSuccessToast(`Push: ${title}`),
+  replaceSchedule: async (messages) => localStorage.setItem(SCHEDULE_KEY, JSON.stringify(messages)),
   onOpen: () => () => {},
-  clearAll: async () => {},
+  clearAll: async () => localStorage.removeItem(SCHEDULE_KEY),
 };

@@ -12,6 +12,11 @@ export function listFavoriteListings(params) {
   return client.get('/favorites/listings', { params });
 }
 
+/** @returns {Promise<Schemas['FavoriteEventPage']>} */
+export function listFavoriteEvents(params) {
+  return client.get('/favorites/events', { params });
+}
+
 /** @param {Schemas['FavoriteKey']} key */
 export function addFavorite({ targetType, targetId }) {
   return client.put(`/favorites/${targetType}/${targetId}`);

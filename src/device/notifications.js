@@ -38,6 +38,21 @@ export const notifications = {
     });
   },
 
+  /** Replaces all scheduled notifications with `messages`, each of which has a `date`. */
+  async replaceSchedule(messages) {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    for (const message of messages) {
+      await Notifications.scheduleNotificationAsync({
+        content: createContent(message),
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: message.date,
+          channelId: CHANNEL_ID,
+        },
+      });
+    }
+  },
+
   /** Calls `listener` with the link of a tapped notification, including one that launched the app. */
   onOpen(listener) {
     function handleResponse(response) {

@@ -1,3 +1,6 @@
+import i18n from '../locales/i18n';
+import { joinDetails } from './format';
+
 /** How long a stream may load before it counts as failed. */
 export const STREAM_TIMEOUT_MS = 20_000;
 
@@ -8,4 +11,9 @@ export function getStreamSource({ streamUrl, name }) {
     contentType: streamUrl.includes('.m3u8') ? 'hls' : 'auto',
     metadata: { title: name },
   };
+}
+
+/** Returns a line such as "News · English". */
+export function describeChannel({ genre, language }) {
+  return joinDetails(i18n.t(`channels:genres.${genre}`), i18n.t(`channels:languages.${language}`));
 }

@@ -1,3 +1,4 @@
+import { SponsoredRow } from '../banners/SponsoredRow';
 import { PagedList, SkeletonList } from '../ui';
 import { ListingCard } from './ListingCard';
 
@@ -5,7 +6,11 @@ export function ListingList({ onOpenListing, ...listProps }) {
   return (
     <PagedList
       skeleton={<SkeletonList shape="thumbnail" />}
-      renderItem={(listing) => <ListingCard listing={listing} onOpen={onOpenListing} />}
+      renderItem={(listing, index) => (
+        <SponsoredRow index={index}>
+          <ListingCard listing={listing} onOpen={onOpenListing} />
+        </SponsoredRow>
+      )}
       {...listProps}
     />
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { CATEGORIES } from '../../constants/categories';
 import { useRecentSearchStore } from '../../stores/recentSearchStore';
 import { getListingTypeName } from '../../utils/listingText';
+import { QuestionSuggestions } from '../guide/QuestionSuggestions';
 import { Button, Chip, Icon, ListRow, Row, RowGroup, ScrollContent, Section } from '../ui';
 
 const SUGGESTED_TYPES = [
@@ -56,6 +57,7 @@ export function RecentSearches({ onSelect }) {
           })}
         </Row>
       </Section>
+      <QuestionSuggestions onSelect={onSelect} />
     </ScrollContent>
   );
 }

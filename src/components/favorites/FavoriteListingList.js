@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useFavoriteListings } from '../../hooks/favorites/useFavorites';
 import { ListingCard } from '../catalog/ListingCard';
 import { Badge, Button, EmptyState, PagedList, SkeletonList } from '../ui';
 
-export function FavoriteListingList() {
+export function FavoriteListingList({ query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     <PagedList
-      query={useFavoriteListings()}
+      query={query}
       skeleton={<SkeletonList shape="thumbnail" />}
       renderItem={({ listing, hasUpdate }) => (
         <ListingCard

@@ -1,34 +1,24 @@
-import { useTranslation } from 'react-i18next';
 import { useTips } from '../../hooks/tips/useTips';
-import { Button, InlineQueryView, Section, SkeletonList, Text } from '../ui';
-import { TipCard } from './TipCard';
-import { WriteTipButton } from './WriteTipButton';
+import { InlineQueryView, SkeletonList } from '../ui';
+import { TipCards, TipSection } from './TipSection';
 
 const TIP_COUNT = 3;
 
-/** A section with the newest tips of a listing or a city. */
-export function LatestTips({ title, listingId, city, onSeeAll }) {
-  const { t } = useTranslation();
-  const query = useTips({ listingId, city, limit: TIP_COUNT });
-
+/** A section with the newest tips of a listing. */
+export function LatestTips({ title, listingId, onSeeAll }) {
+  const query = useTips({ listingId, limit: TIP_COUNT });
   return (
-    <Section
+    <TipSection
       title={title}
-      action={query.hasNextPage && <Button variant="link" label={t('seeAll')} onPress={onSeeAll} />}
+      listingId={listingId}
+      onSeeAll={query.hasNextPage ? onSeeAll : undefined}
     >
       <InlineQueryView
         query={query}
         skeleton={<SkeletonList shape="text" count={1} isPadded={false} />}
       >
-        {(tips) =>
-          tips.length > 0 ? (
-            tips.map((tip) => <TipCard key={tip.id} tip={tip} showsListing={!listingId} />)
-          ) : (
-            <Text color="textMuted">{t('tips:empty.message')}</Text>
-          )
-        }
+        {(tips) => <TipCards tips={tips} showsListing={false} />}
       </InlineQueryView>
-      <WriteTipButton variant="secondary" listingId={listingId} />
-    </Section>
+    </TipSection>
   );
 }

@@ -46,6 +46,14 @@ export function useFavoriteListings() {
   });
 }
 
+export function useFavoriteEvents() {
+  return usePagedQuery({
+    queryKey: ['favorites', 'events'],
+    fetchPage: favoritesApi.listFavoriteEvents,
+    ...OFFLINE_QUERY,
+  });
+}
+
 /** Clears the update badge of a favorite whenever its screen shows a version of it. */
 export function useMarkFavoriteSeen({ targetType, targetId, updatedAt }) {
   const isFavorite = useIsFavorite({ targetType, targetId });

@@ -1,1 +1,28 @@
-export const helpRoutes = [];
+import { HelpScreen } from '../../screens/help/HelpScreen';
+import { NewTicketScreen } from '../../screens/help/NewTicketScreen';
+import { TicketScreen } from '../../screens/help/TicketScreen';
+
+export const helpRoutes = [
+  { name: 'Help', path: 'help', component: HelpScreen },
+  {
+    name: 'NewTicket',
+    path: 'tickets/new',
+    component: NewTicketScreen,
+    access: 'member',
+    titleKey: 'help:newTicket',
+  },
+  {
+    name: 'Ticket',
+    path: 'tickets/:ticketId',
+    component: TicketScreen,
+    access: 'member',
+    titleKey: 'help:title',
+  },
+  {
+    name: 'QueuedTicket',
+    path: 'moderation/tickets/:ticketId',
+    component: TicketScreen,
+    access: 'moderator',
+    titleKey: 'help:queue',
+  },
+];

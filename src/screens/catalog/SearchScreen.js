@@ -1,15 +1,37 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CityButton } from '../../components/catalog/CityButton';
 import { ListingSearchResults } from '../../components/catalog/ListingSearchResults';
 import { RecentSearches } from '../../components/catalog/RecentSearches';
-import { Screen, SearchField } from '../../components/ui';
+import { EventSearchResults } from '../../components/events/EventSearchResults';
+import { ArticleSearchResults } from '../../components/guide/ArticleSearchResults';
+import { Screen, SearchField, SegmentedControl } from '../../components/ui';
+import { useSearchResults } from '../../hooks/home/useSearchResults';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useRecentSearchStore } from '../../stores/recentSearchStore';
+import { joinDetails } from '../../utils/format';
+
+const RESULT_LISTS = {
+  places: ListingSearchResults,
+  events: EventSearchResults,
+  articles: ArticleSearchResults,
+};
+const SEGMENTS = Object.keys(RESULT_LISTS);
+
+function formatResultCount({ data, hasNextPage }) {
+  return data?.length > 0 && `${data.length}${hasNextPage ? '+' : ''}`;
+}
 
 export function SearchScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation('home');
   const { text, setText, q } = useSearchText();
   const addSearch = useRecentSearchStore((state) => state.addSearch);
+  const queries = useSearchResults(q);
+  const [chosenSegment, setChosenSegment] = useState(null);
+  // Until the user chooses, the first segment with results is shown, so a question finds its article.
+  const segment =
+    chosenSegment ?? SEGMENTS.find((name) => queries[name].data?.length > 0) ?? SEGMENTS[0];
+  const ResultList = RESULT_LISTS[segment];
 
   function rememberSearch() {
     if (text.trim()) {
@@ -17,22 +39,33 @@ export function SearchScreen() {
     }
   }
 
-  return (
-    <Screen
-      title={t('search')}
-      actions={<CityButton />}
-      headerContent={
-        <SearchField
-          autoFocus
-          placeholder={t('home:search')}
-          value={text}
-          onChangeText={setText}
-          onSubmitEditing={rememberSearch}
+  const headerContent = (
+    <>
+      <SearchField
+        autoFocus
+        placeholder={t('search')}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={rememberSearch}
+      />
+      {q && (
+        <SegmentedControl
+          isInHeader
+          options={SEGMENTS.map((value) => ({
+            value,
+            label: joinDetails(t(`segments.${value}`), formatResultCount(queries[value])),
+          }))}
+          value={segment}
+          onChange={setChosenSegment}
         />
-      }
-    >
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={t('common:search')} actions={<CityButton />} headerContent={headerContent}>
       {q ? (
-        <ListingSearchResults q={q} onOpenResult={rememberSearch} />
+        <ResultList q={q} query={queries[segment]} onOpenResult={rememberSearch} />
       ) : (
         <RecentSearches onSelect={setText} />
       )}

@@ -1,14 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GuideTools } from '../../components/guide/GuideTools';
 import { HomeHero } from '../../components/home/HomeHero';
+import { HomeSections } from '../../components/home/HomeSections';
 import { HomeTiles } from '../../components/home/HomeTiles';
-import { TopSights } from '../../components/home/TopSights';
-import { LatestTips } from '../../components/tips/LatestTips';
 import { Column, OfflineBanner, ScreenStatusBar } from '../../components/ui';
-import { useArea } from '../../hooks/catalog/useArea';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { queryClient } from '../../services/queryClient';
 import { createThemedStyles } from '../../theme';
@@ -17,11 +14,8 @@ import { createThemedStyles } from '../../theme';
 const STATUS_BAR_COVER_OFFSET = 16;
 
 export function HomeScreen() {
-  const { t } = useTranslation('home');
   const styles = useStyles();
-  const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const { city } = useArea();
   const [isScrolled, setIsScrolled] = useState(false);
 
   return (
@@ -37,12 +31,8 @@ export function HomeScreen() {
         <HomeHero />
         <Column gap={18} style={styles.content}>
           <HomeTiles />
-          <TopSights />
-          <LatestTips
-            title={t('latestTips')}
-            city={city}
-            onSeeAll={() => navigation.navigate('Community', { segment: 'tips' })}
-          />
+          <GuideTools />
+          <HomeSections />
         </Column>
       </ScrollView>
       {isScrolled && <View style={[styles.statusBarCover, { height: top }]} />}

@@ -1,1 +1,3 @@
-export const helpQueues = [];
+import { TicketQueue } from '../../help/TicketQueue';
+
+export const helpQueues = [{ key: 'tickets', labelKey: 'help:queue', Component: TicketQueue }];

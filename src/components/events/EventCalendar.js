@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useEventDates, useEvents } from '../../hooks/events/useEvents';
+import { formatDate, getTurkeyDate } from '../../utils/dates';
+import { HeadedList } from '../guide/HeadedList';
+import { Card, Column, MonthCalendar, SkeletonList, Text } from '../ui';
+import { EventCard } from './EventCard';
+import { UpcomingEvents } from './UpcomingEvents';
+
+function EventMonth({ city, date, onSelectDate }) {
+  const [visibleDate, setVisibleDate] = useState(date);
+  const today = getTurkeyDate();
+  const eventDates = useEventDates({ city, month: formatDate(visibleDate, 'YYYY-MM') });
+  const markedDates = {
+    ...Object.fromEntries(
+      eventDates.map((eventDate) => [eventDate, { hasDot: eventDate >= today }]),
+    ),
+    [date]: { isSelected: true },
+  };
+  return (
+    <Column gap={14}>
+      <Card isPadded={false}>
+        <MonthCalendar
+          initialDate={date}
+          minDate={today}
+          markedDates={markedDates}
+          onSelectDate={onSelectDate}
+          onMonthChange={({ dateString }) => setVisibleDate(dateString)}
+        />
+      </Card>
+      <Text role="heading" variant="section">
+        {formatDate(date, 'dddd, D MMMM')}
+      </Text>
+    </Column>
+  );
+}
+
+export function EventCalendar({ city }) {
+  const [date, setDate] = useState(getTurkeyDate);
+  return (
+    <HeadedList
+      query={useEvents({ city, date })}
+      header={<EventMonth city={city} date={date} onSelectDate={setDate} />}
+      renderItem={(event) => (
+        <EventCard event={event} showsDate={getTurkeyDate(event.startsAt) !== date} />
+      )}
+      skeleton={<SkeletonList shape="thumbnail" count={2} isPadded={false} />}
+      empty={<UpcomingEvents city={city} />}
+    />
+  );
+}

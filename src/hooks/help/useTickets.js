@@ -1,0 +1,37 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import * as ticketsApi from '../../api/tickets';
+import { usePagedQuery } from '../usePagedQuery';
+
+// `role` is 'member' for the viewer's own tickets, or 'moderator' for those in the queue.
+
+const meta = { invalidates: ['tickets', 'moderation'] };
+
+export function useTickets(role, params) {
+  return usePagedQuery({
+    queryKey: ['tickets', role, 'list'],
+    fetchPage: (pageParams) => ticketsApi.listTickets(role, pageParams),
+    params,
+  });
+}
+
+export function useTicket(role, ticketId) {
+  return useQuery({
+    queryKey: ['tickets', role, 'detail', ticketId],
+    queryFn: () => ticketsApi.getTicket(role, ticketId),
+  });
+}
+
+export function useCreateTicket() {
+  return useMutation({ mutationFn: ticketsApi.createTicket, meta });
+}
+
+export function useReplyToTicket(role, ticketId) {
+  return useMutation({
+    mutationFn: (text) => ticketsApi.replyToTicket(role, ticketId, text),
+    meta,
+  });
+}
+
+export function useCloseTicket(role, ticketId) {
+  return useMutation({ mutationFn: () => ticketsApi.closeTicket(role, ticketId), meta });
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChannelCard } from '../../components/channels/ChannelCard';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  PagedList,
+  Screen,
+  SegmentedControl,
+} from '../../components/ui';
+import { CHANNEL_KINDS, CHANNEL_LANGUAGES } from '../../constants/channels';
+import { useChannels } from '../../hooks/channels/useChannels';
+import { useSegmentParam } from '../../hooks/useSegmentParam';
+
+function ChannelCatalog({ kind }) {
+  const { t } = useTranslation('channels');
+  const [language, setLanguage] = useState();
+  const { data: allChannels = [] } = useChannels({ kind });
+  const query = useChannels({ kind, language });
+  const languages = CHANNEL_LANGUAGES.filter((code) =>
+    allChannels.some((channel) => channel.language === code),
+  );
+
+  return (
+    <>
+      <ChipRow>
+        <Chip
+          label={t('common:all')}
+          isSelected={!language}
+          onPress={() => setLanguage(undefined)}
+        />
+        {languages.map((code) => (
+          <Chip
+            key={code}
+            label={t(`languages.${code}`)}
+            isSelected={code === language}
+            onPress={() => setLanguage(code)}
+          />
+        ))}
+      </ChipRow>
+      <PagedList
+        query={query}
+        gap={8}
+        renderItem={(channel) => <ChannelCard channel={channel} />}
+        empty={<EmptyState title={t('common:nothingFound')} message={t('empty')} />}
+      />
+    </>
+  );
+}
+
+export function ChannelsScreen() {
+  const { t } = useTranslation('channels');
+  const segments = useSegmentParam(CHANNEL_KINDS, (kind) => t(`kinds.${kind}`));
+  return (
+    <Screen title={t('title')} headerContent={<SegmentedControl isInHeader {...segments} />}>
+      <ChannelCatalog key={segments.value} kind={segments.value} />
+    </Screen>
+  );
+}

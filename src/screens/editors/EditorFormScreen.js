@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { EDITORS } from '../../components/editors';
+import { FormScreen, IconButton, QueryView, Screen, SkeletonList } from '../../components/ui';
+import { useArea } from '../../hooks/catalog/useArea';
+import {
+  useDeleteEditorItem,
+  useEditorItem,
+  useSaveEditorItem,
+} from '../../hooks/editors/useEditorItems';
+import { convertToFormFile, useUploads } from '../../hooks/media/useUploads';
+import { useDeleteAction } from '../../hooks/useDeleteAction';
+import { showErrorToast, showSuccessToast } from '../../services/toast';
+import { setFieldErrors } from '../../utils/forms';
+
+function EditorForm({ resource, itemId, item = {} }) {
+  const { t } = useTranslation('tools');
+  const navigation = useNavigation();
+  const { Fields, convertToForm, convertToInput } = EDITORS[resource];
+  const area = useArea();
+  const uploads = useUploads();
+  const saveMutation = useSaveEditorItem(resource, itemId);
+  const deleteMutation = useDeleteEditorItem(resource);
+  const form = useForm({
+    defaultValues: {
+      ...convertToForm(item, area),
+      photos: item.photo ? [convertToFormFile(item.photo)] : [],
+    },
+  });
+
+  function closeForm(messageKey) {
+    showSuccessToast(t(messageKey));
+    navigation.goBack();
+  }
+
+  const { label, disabled, onPress } = useDeleteAction({
+    title: t('editors.deleteTitle', { name: item.title ?? item.name }),
+    onDelete: () =>
+      deleteMutation.mutate(itemId, { onSuccess: () => closeForm('editors.deleted') }),
+  });
+
+  async function submitItem({ photos, ...values }) {
+    const photoIds = await uploads.uploadFiles(photos);
+    if (photoIds) {
+      saveMutation.mutate(convertToInput(values, photoIds[0] ?? null), {
+        onSuccess: () => closeForm('editors.saved'),
+        onError: (error) => setFieldErrors(form, error),
+      });
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t(itemId ? 'common:edit' : `editors.${resource}.new`)}
+      actions={
+        itemId && (
+          <IconButton
+            variant="header"
+            icon="trash-outline"
+            label={label}
+            disabled={disabled}
+            onPress={onPress}
+          />
+        )
+      }
+      submitLabel={t(itemId ? 'common:save' : 'editors.publish')}
+      isDirty={form.formState.isDirty}
+      isBusy={uploads.isUploading || saveMutation.isPending || deleteMutation.isPending}
+      onSubmit={form.handleSubmit(submitItem, () => showErrorToast(t('editors.invalid')))}
+    >
+      <Fields form={form} uploads={uploads} />
+    </FormScreen>
+  );
+}
+
+export function EditorFormScreen({ route }) {
+  const { t } = useTranslation();
+  const { resource, itemId } = route.params;
+  const query = useEditorItem(resource, itemId);
+
+  if (itemId && !query.data) {
+    return (
+      <Screen title={t('edit')}>
+        <QueryView query={query} skeleton={<SkeletonList shape="text" count={3} />} />
+      </Screen>
+    );
+  }
+  return <EditorForm resource={resource} itemId={itemId} item={query.data} />;
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { EDITORS } from '../../components/editors';
+import {
+  Card,
+  EmptyState,
+  FloatingButton,
+  ListRow,
+  PagedList,
+  Screen,
+  SearchField,
+  WriteButton,
+} from '../../components/ui';
+import { useEditorItems } from '../../hooks/editors/useEditorItems';
+import { useSearchText } from '../../hooks/useSearchText';
+
+export function EditorListScreen({ navigation, route }) {
+  const { t } = useTranslation('tools');
+  const { resource } = route.params;
+  const { text, setText, q } = useSearchText();
+  const openForm = (itemId) => navigation.navigate('EditorForm', { resource, itemId });
+
+  return (
+    <Screen
+      title={t(`editors.${resource}.title`)}
+      headerContent={
+        <SearchField placeholder={t('common:search')} value={text} onChangeText={setText} />
+      }
+    >
+      <PagedList
+        query={useEditorItems(resource, q)}
+        gap={8}
+        renderItem={(item) => (
+          <Card isPadded={false}>
+            <ListRow {...EDITORS[resource].describeItem(item)} onPress={() => openForm(item.id)} />
+          </Card>
+        )}
+        empty={<EmptyState title={t('common:nothingFound')} message={t('editors.empty')} />}
+      />
+      <FloatingButton
+        as={WriteButton}
+        icon="add"
+        label={t(`editors.${resource}.new`)}
+        onPress={() => openForm()}
+      />
+    </Screen>
+  );
+}
