@@ -63,8 +63,9 @@ Health:
 ServerConfig:
   type: object
   additionalProperties: false
-  required: [senders]
+  required: [senders, videoUpload]
   properties:
+    videoUpload: { $ref: '#/components/schemas/VideoUploadConfig' }
     senders: { type: array, items: { $ref: '#/components/schemas/NotificationChannel' } }
 
 'Null': { type: string, nullable: true, enum: [null] }

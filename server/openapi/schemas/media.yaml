@@ -20,3 +20,12 @@ Media:
     thumbUrl: { type: string }
     width: { type: integer }
     height: { type: integer }
+
+VideoUploadConfig:
+  type: object
+  additionalProperties: false
+  required: [isEnabled, maxSeconds, maxMegabytes]
+  properties:
+    isEnabled: { type: boolean, description: 'False if the server has no ffmpeg' }
+    maxSeconds: { type: integer }
+    maxMegabytes: { type: integer, description: 'The size limit before compression' }

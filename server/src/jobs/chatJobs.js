@@ -1,1 +1,3 @@
-export const chatJobs = [];
+import { expireLocationShares } from '../services/locationShareService.js';
+
+export const chatJobs = [expireLocationShares];
