@@ -39,3 +39,12 @@ export function addContact(verification) {
 export function setPushToken(pushToken) {
   return client.put('/me/push-token', { pushToken });
 }
+
+/** @returns {Promise<Schemas['AccountExport']>} */
+export function exportAccount() {
+  return client.get('/me/export');
+}
+
+export function deleteAccount() {
+  return client.delete('/me');
+}

@@ -7,9 +7,9 @@ export function listNotifications(params) {
   return client.get('/notifications', { params });
 }
 
-/** @returns {Promise<Schemas['Count']>} */
-export function countUnreadNotifications() {
-  return client.get('/notifications/unread-count');
+/** @returns {Promise<Schemas['Badges']>} */
+export function getBadges() {
+  return client.get('/me/badges');
 }
 
 export function markNotificationRead(notificationId) {

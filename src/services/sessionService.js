@@ -1,4 +1,3 @@
-import { revokeSession } from '../api/account';
 import { setCredentials } from '../api/client';
 import { resetMemberStores } from '../stores/persistedStore';
 import { useSessionStore } from '../stores/sessionStore';
@@ -9,7 +8,7 @@ import { connectRealtime, disconnectRealtime } from './realtime';
 const TOKEN_KEY = 'sessionToken';
 
 /** Removes the member's token, stores, cache, notifications and drafts from the device. */
-async function clearSession(device) {
+export async function clearSession(device) {
   setCredentials(null);
   disconnectRealtime();
   resetMemberStores();
@@ -45,10 +44,4 @@ export async function startSession(device, { token, user }) {
   useSessionStore.setState({ user });
   await openOfflineCache(user.id);
   queryClient.invalidateQueries();
-}
-
-/** Rejects, and keeps the session, if the server could not revoke it. */
-export async function signOut(device) {
-  await revokeSession();
-  await clearSession(device);
 }

@@ -21,7 +21,7 @@ export async function renderApp({
     'GET /config': { senders: ['email', 'sms', 'push'] },
     'GET /me': user,
     'GET /favorites': { items: [] },
-    'GET /notifications/unread-count': { count: 0 },
+    'GET /me/badges': { notificationCount: 0, messageCount: 0 },
     'GET /listings': buildPage(),
     'GET /tips': buildPage(),
     'GET /home': { sights: [], events: [], tips: [] },

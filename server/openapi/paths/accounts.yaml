@@ -56,6 +56,32 @@
         description: OK
         content: { application/json: { schema: { $ref: '#/components/schemas/Account' } } }
       default: { $ref: '#/components/responses/Error' }
+  delete:
+    operationId: deleteAccount
+    summary: Delete the own account with its content and files, and anonymize its bookings
+    responses:
+      '204': { $ref: '#/components/responses/NoContent' }
+      default: { $ref: '#/components/responses/Error' }
+
+/me/badges:
+  get:
+    operationId: getBadges
+    summary: Count unread notifications and messages
+    responses:
+      '200':
+        description: OK
+        content: { application/json: { schema: { $ref: '#/components/schemas/Badges' } } }
+      default: { $ref: '#/components/responses/Error' }
+
+/me/export:
+  get:
+    operationId: exportAccount
+    summary: Get all data of the own account
+    responses:
+      '200':
+        description: OK
+        content: { application/json: { schema: { $ref: '#/components/schemas/AccountExport' } } }
+      default: { $ref: '#/components/responses/Error' }
 
 /me/contacts:
   post:

@@ -11,16 +11,6 @@
         content: { application/json: { schema: { $ref: '#/components/schemas/NotificationPage' } } }
       default: { $ref: '#/components/responses/Error' }
 
-/notifications/unread-count:
-  get:
-    operationId: countUnreadNotifications
-    summary: Count unread notifications
-    responses:
-      '200':
-        description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Count' } } }
-      default: { $ref: '#/components/responses/Error' }
-
 /notifications/settings:
   get:
     operationId: getNotificationSettings

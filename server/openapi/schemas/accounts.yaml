@@ -74,3 +74,19 @@ PushTokenInput:
   required: [pushToken]
   properties:
     pushToken: { type: string, minLength: 1, maxLength: 512 }
+
+Badges:
+  type: object
+  additionalProperties: false
+  required: [notificationCount, messageCount]
+  properties:
+    notificationCount: { type: integer }
+    messageCount: { type: integer }
+
+AccountExport:
+  type: object
+  description: Has one further property for each kind of content.
+  required: [exportedAt, account]
+  properties:
+    exportedAt: { type: string, format: date-time }
+    account: { $ref: '#/components/schemas/Account' }

@@ -1,6 +1,9 @@
 import { db } from '../db.js';
+import { countUnreadMessages } from '../models/conversationModel.js';
+import { countUnreadNotifications } from '../models/notificationModel.js';
 import { findUser } from '../models/userModel.js';
 import { serializeAccount } from '../serializers/userSerializer.js';
+import * as accountDataService from '../services/accountDataService.js';
 import * as accountService from '../services/accountService.js';
 import { registerPushToken } from '../services/sessionService.js';
 import { normalizeContact } from '../utils/contacts.js';
@@ -28,5 +31,21 @@ export async function addContact(request, response) {
 
 export async function setPushToken(request, response) {
   await registerPushToken({ sessionId: request.user.sessionId, pushToken: request.body.pushToken });
+  response.status(204).end();
+}
+
+export async function getBadges(request, response) {
+  response.json({
+    notificationCount: await countUnreadNotifications(db, request.user.id),
+    messageCount: await countUnreadMessages(db, request.user.id),
+  });
+}
+
+export async function exportAccount(request, response) {
+  response.json(await accountDataService.exportAccount(request.user.id));
+}
+
+export async function deleteAccount(request, response) {
+  await accountDataService.deleteAccount(request.user.id);
   response.status(204).end();
 }

@@ -18,10 +18,6 @@ export async function listNotifications(request, response) {
   response.json(mapPage(page, (row) => serializeNotification(row, request.language)));
 }
 
-export async function getUnreadCount(request, response) {
-  response.json({ count: await notificationModel.countUnreadNotifications(db, request.user.id) });
-}
-
 export async function markAllRead(request, response) {
   await notificationModel.markNotificationsRead(db, { userId: request.user.id });
   response.status(204).end();

@@ -2,7 +2,7 @@ import { countRows, insertRow } from '../db.js';
 import { fetchPage, sortNewestFirst } from '../utils/paging.js';
 import { excludeBlockedUsers } from './blockFilter.js';
 
-function selectVisibleNotifications(connection, userId) {
+export function selectVisibleNotifications(connection, userId) {
   return connection('notifications')
     .where({ userId })
     .modify(excludeBlockedUsers, userId, 'notifications.actorId');

@@ -52,3 +52,9 @@ export async function eraseAuthorlessSnapshots(transaction) {
     .update({ snapshot: null });
   return reports.map((report) => JSON.parse(report.snapshot));
 }
+
+export function listSentReports(connection, reporterId) {
+  return connection('reports')
+    .where({ reporterId })
+    .select('targetType', 'reason', 'details', 'status', 'createdAt');
+}

@@ -53,3 +53,13 @@ export async function sumLatestRatings(connection, { id: listingId, ownerId }) {
     .first();
   return { ratingSum: Number(ratingSum), ratingCount: Number(ratingCount) };
 }
+
+export function listUserTips(connection, userId) {
+  return connection('tips')
+    .where({ userId })
+    .select('text', 'rating', 'listingId', 'city', 'createdAt');
+}
+
+export function deleteUserTips(connection, userId) {
+  return connection('tips').where({ userId }).delete();
+}

@@ -1,5 +1,4 @@
 import { accountRouter } from './accountRoutes.js';
-import { accountDataRouter } from './accountDataRoutes.js';
 import { adRouter } from './adRoutes.js';
 import { articleRouter } from './articleRoutes.js';
 import { authRouter } from './authRoutes.js';
@@ -56,5 +55,4 @@ export const routers = [
   meetRouter,
   chatRouter,
   reportRouter,
-  accountDataRouter,
 ];

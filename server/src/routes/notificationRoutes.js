@@ -5,7 +5,6 @@ import { requireOwner } from '../middleware/ownership.js';
 export const notificationRouter = Router();
 
 notificationRouter.get('/notifications', controller.listNotifications);
-notificationRouter.get('/notifications/unread-count', controller.getUnreadCount);
 notificationRouter.get('/notifications/settings', controller.getSettings);
 notificationRouter.patch('/notifications/settings', controller.updateSettings);
 notificationRouter.post('/notifications/read', controller.markAllRead);

@@ -147,7 +147,7 @@ describe('inbox', () => {
 
     await member.api.post(`/notifications/${notification.id}/read`);
 
-    expect((await member.api.get('/notifications/unread-count')).body.count).toBe(1);
+    expect((await member.api.get('/me/badges')).body.notificationCount).toBe(1);
   });
 
   it('deletes an own notification', async () => {

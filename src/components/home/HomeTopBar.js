@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { CREATE_MENU } from '../../constants/menus';
-import { useUnreadNotificationCount } from '../../hooks/notifications/useNotifications';
+import { useBadges } from '../../hooks/notifications/useNotifications';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { showActions } from '../../modals/ActionsModal';
 import { Column, IconButton, Row, Text } from '../ui';
@@ -10,7 +10,7 @@ export function HomeTopBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { guardWrite, isOffline } = useWriteGuard();
-  const unreadCount = useUnreadNotificationCount();
+  const { notificationCount } = useBadges();
 
   function openCreateMenu() {
     const actions = CREATE_MENU.map(({ labelKey, route, ...appearance }) => ({
@@ -33,7 +33,7 @@ export function HomeTopBar() {
         variant="overlay"
         icon="notifications-outline"
         label={t('notifications:title')}
-        badgeCount={unreadCount}
+        badgeCount={notificationCount}
         onPress={() => navigation.navigate('Notifications')}
       />
       <IconButton

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import * as accountApi from '../../api/account';
 import { useDevice } from '../../contexts/DeviceContext';
 import { OFFLINE_QUERY } from '../../services/offlineCache';
-import { signOut, startSession } from '../../services/sessionService';
+import { clearSession, startSession } from '../../services/sessionService';
 import { updateCurrentUser } from '../../stores/sessionStore';
 
 // The verification forms show their errors inline.
@@ -33,7 +33,10 @@ export function useSignIn() {
 
 export function useSignOut() {
   const device = useDevice();
-  return useMutation({ mutationFn: () => signOut(device) });
+  return useMutation({
+    mutationFn: accountApi.revokeSession,
+    onSuccess: () => clearSession(device),
+  });
 }
 
 export function useAddContact() {
@@ -49,5 +52,29 @@ export function useUpdateAccount() {
     mutationFn: accountApi.updateAccount,
     onSuccess: updateCurrentUser,
     meta: { invalidates: ['account', 'tips', 'home', 'posts'] },
+  });
+}
+
+export function useExportAccount() {
+  const { files } = useDevice();
+  async function shareExport() {
+    const text = JSON.stringify(await accountApi.exportAccount(), null, 2);
+    await files.shareTextFile({
+      fileName: 'turkuaz-data.json',
+      text,
+      mimeType: 'application/json',
+    });
+  }
+  return useMutation({ mutationFn: shareExport });
+}
+
+export function useDeleteAccount({ onDeleted }) {
+  const device = useDevice();
+  return useMutation({
+    mutationFn: accountApi.deleteAccount,
+    async onSuccess() {
+      onDeleted();
+      await clearSession(device);
+    },
   });
 }

@@ -14,13 +14,13 @@ export function useNotifications() {
   });
 }
 
-export function useUnreadNotificationCount() {
+export function useBadges() {
   const { data } = useQuery({
-    queryKey: ['notifications', 'unreadCount'],
-    queryFn: notificationsApi.countUnreadNotifications,
+    queryKey: ['notifications', 'badges'],
+    queryFn: notificationsApi.getBadges,
     enabled: Boolean(useMember()),
   });
-  return data?.count ?? 0;
+  return data ?? { notificationCount: 0, messageCount: 0 };
 }
 
 export function useMarkNotificationRead() {

@@ -1,4 +1,5 @@
 import { AboutScreen } from '../../screens/account/AboutScreen';
+import { AccountDataScreen } from '../../screens/account/AccountDataScreen';
 import { AddContactScreen } from '../../screens/account/AddContactScreen';
 import { EditProfileScreen } from '../../screens/account/EditProfileScreen';
 import { LegalScreen } from '../../screens/account/LegalScreen';
@@ -44,5 +45,12 @@ export const accountRoutes = [
     component: NotificationSettingsScreen,
     access: 'member',
     titleKey: 'notifications:settings.title',
+  },
+  {
+    name: 'AccountData',
+    path: 'profile/data',
+    component: AccountDataScreen,
+    access: 'member',
+    titleKey: 'accountData:title',
   },
 ];

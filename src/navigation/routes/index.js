@@ -13,7 +13,6 @@ import { guideRoutes } from './guideRoutes';
 import { helpRoutes } from './helpRoutes';
 import { meetRoutes } from './meetRoutes';
 import { moderationRoutes } from './moderationRoutes';
-import { safetyRoutes } from './safetyRoutes';
 import { taxiRoutes } from './taxiRoutes';
 import { tipRoutes } from './tipRoutes';
 
@@ -39,7 +38,6 @@ export const routes = [
   ...helpRoutes,
   ...meetRoutes,
   ...moderationRoutes,
-  ...safetyRoutes,
   ...taxiRoutes,
   ...tipRoutes,
 ];

@@ -4,20 +4,20 @@ import { Button, EmptyState, IconButton, PagedList, Screen } from '../../compone
 import {
   useMarkAllNotificationsRead,
   useNotifications,
-  useUnreadNotificationCount,
+  useBadges,
 } from '../../hooks/notifications/useNotifications';
 import { useIsOffline } from '../../hooks/useIsOffline';
 
 export function NotificationsScreen({ navigation }) {
   const { t } = useTranslation('notifications');
   const isOffline = useIsOffline();
-  const unreadCount = useUnreadNotificationCount();
+  const { notificationCount } = useBadges();
   const markAllRead = useMarkAllNotificationsRead();
   const openSettings = () => navigation.navigate('NotificationSettings');
 
   const actions = (
     <>
-      {unreadCount > 0 && (
+      {notificationCount > 0 && (
         <IconButton
           variant="header"
           icon="checkmark-done"

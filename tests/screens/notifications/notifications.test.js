@@ -55,13 +55,13 @@ describe('notifications', () => {
   });
 
   it('fetches the unread count again after the socket reconnects', async () => {
-    const getUnreadCount = jest
+    const getBadges = jest
       .fn()
-      .mockReturnValueOnce({ count: 1 })
-      .mockReturnValue({ count: 3 });
+      .mockReturnValueOnce({ notificationCount: 1 })
+      .mockReturnValue({ notificationCount: 3 });
     await renderApp({
       user: buildAccount(),
-      responses: { 'GET /notifications/unread-count': getUnreadCount },
+      responses: { 'GET /me/badges': getBadges },
     });
     await screen.findByLabelText('Notifications, 1');
     const [, handleConnect] = io.mock.results[0].value.on.mock.calls.find(

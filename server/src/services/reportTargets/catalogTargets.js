@@ -1,6 +1,6 @@
-import { findApprovedListing, findListing } from '../../models/listingModel.js';
+import { findApprovedListing } from '../../models/listingModel.js';
 import { findTip, findVisibleTip } from '../../models/tipModel.js';
-import { updateListing } from '../listingService.js';
+import { removeListing } from '../listingReviewService.js';
 import { deleteTip } from '../tipService.js';
 
 export const catalogTargets = {
@@ -14,15 +14,7 @@ export const catalogTargets = {
         }
       );
     },
-    async remove(transaction, listingId, reason) {
-      if (await findListing(transaction, listingId)) {
-        await updateListing(transaction, listingId, {
-          status: 'rejected',
-          rejectReason: reason,
-          editedAt: new Date(),
-        });
-      }
-    },
+    remove: removeListing,
   },
   tip: {
     async load(connection, tipId, reporterId) {
