@@ -34,8 +34,10 @@ export function resolveReports(transaction, condition) {
   return transaction('reports').where(condition).update({ status: 'resolved' });
 }
 
-export function detachReportAuthor(transaction, authorId) {
-  return transaction('reports').where({ authorId }).update({ authorId: null });
+/** Removes a user from the reports about their content, and their text from those they sent. */
+export async function anonymizeReports(transaction, userId) {
+  await transaction('reports').where({ authorId: userId }).update({ authorId: null });
+  await transaction('reports').where({ reporterId: userId }).update({ details: null });
 }
 
 /** Erases and returns the snapshots of resolved reports that have no author. */

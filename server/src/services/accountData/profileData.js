@@ -2,7 +2,7 @@ import { compact, uniq } from 'lodash-es';
 import { listFavoriteKeys } from '../../models/favoriteModel.js';
 import { listUnattachedUserMediaIds } from '../../models/mediaModel.js';
 import { selectVisibleNotifications } from '../../models/notificationModel.js';
-import { detachReportAuthor, listSentReports } from '../../models/reportModel.js';
+import { anonymizeReports, listSentReports } from '../../models/reportModel.js';
 import { deleteUserTips, listUserTips } from '../../models/tipModel.js';
 import { findUser } from '../../models/userModel.js';
 import { deleteCode } from '../../models/verificationCodeModel.js';
@@ -36,7 +36,7 @@ export async function deleteUserData(transaction, userId) {
   for (const contact of compact([user.email, user.phone])) {
     await deleteCode(transaction, contact);
   }
-  await detachReportAuthor(transaction, userId);
+  await anonymizeReports(transaction, userId);
   await eraseExpiredSnapshots(transaction);
   await releaseMedia(transaction, [
     user.avatarId,
