@@ -5,6 +5,7 @@ import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
 import { MapView } from './MapView';
 import { notifications } from './notifications';
+import { radio } from './radio';
 import { WebView } from './WebView';
 
 /** Stand-ins for `nativeAdapters` in the browser preview. */
@@ -15,6 +16,7 @@ export const browserAdapters = {
   backgroundLocation,
   files,
   notifications,
+  radio,
   calendar: {
     async addEvent({ title }) {
       showSuccessToast(`A phone opens its calendar here: ${title}`);

@@ -5,6 +5,7 @@ import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
 import { MapView } from './MapView';
 import { notifications } from './notifications';
+import { radio } from './radio';
 import { secureStore } from './secureStore';
 import { WebView } from './WebView';
 
@@ -23,6 +24,7 @@ export const nativeAdapters = {
   calendar,
   files,
   notifications,
+  radio,
   secureStore,
   /** @type {PushService | null} Null until a push vendor is added: see docs/operations.md. */
   pushService: null,
