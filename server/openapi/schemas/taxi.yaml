@@ -1,9 +1,17 @@
+TaxiOperator:
+  type: object
+  additionalProperties: false
+  required: [listing, phone]
+  properties:
+    listing: { $ref: '#/components/schemas/ListingSummary' }
+    phone: { type: string, nullable: true }
+
 TaxiOperatorList:
   type: object
   additionalProperties: false
   required: [items]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/ListingSummary' } }
+    items: { type: array, items: { $ref: '#/components/schemas/TaxiOperator' } }
 
 TaxiRequestInput:
   type: object

@@ -8,7 +8,12 @@ import { mapPage } from '../utils/paging.js';
 
 export async function listOperators({ query, language }, response) {
   const operators = await taxiService.listOperators(query);
-  response.json({ items: operators.map((row) => serializeListingSummary(row, language)) });
+  response.json({
+    items: operators.map((row) => ({
+      listing: serializeListingSummary(row, language),
+      phone: row.phone,
+    })),
+  });
 }
 
 export async function listOwnTaxiRequests({ user, query, language }, response) {

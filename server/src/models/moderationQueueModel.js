@@ -5,6 +5,8 @@ const QUEUES = {
   listings: { tableName: 'listingRevisions', status: 'pending' },
   claims: { tableName: 'listingClaims', status: 'pending' },
   ads: { tableName: 'ads', status: 'pending' },
+  photos: { tableName: 'galleryPhotos', status: 'pending' },
+  tickets: { tableName: 'tickets', status: 'open' },
   reports: { tableName: 'reports', status: 'open' },
 };
 

@@ -10,7 +10,7 @@ import { LISTING_SUMMARY_COLUMNS } from './listingModel.js';
 export function listOperatorsWithin(connection, { origin, radiusMeters, rowCount }) {
   const distance = buildDistanceSql(connection, origin);
   return selectListings(connection, 'by_category', { category: 'taxi' })
-    .select(...LISTING_SUMMARY_COLUMNS, { distanceMeters: distance })
+    .select(...LISTING_SUMMARY_COLUMNS, 'phone', { distanceMeters: distance })
     .where(distance, '<=', radiusMeters)
     .orderBy([{ column: 'isOnDuty', order: 'desc' }, 'distanceMeters', 'id'])
     .limit(rowCount);

@@ -59,7 +59,7 @@ export function approveClaim({ claimId, moderatorId }) {
         userId,
         type: isNewOwner ? 'claimApproved' : 'claimSuperseded',
         params: { name: listing.name },
-        link: isNewOwner ? `/my-listings/${listing.id}?tab=details` : `/listings/${listing.id}`,
+        link: isNewOwner ? `/my-listings/${listing.id}?segment=details` : `/listings/${listing.id}`,
       });
     }
   });

@@ -1,8 +1,8 @@
 import { db } from '../db.js';
 import { assertFound, ConflictError, NotFoundError } from '../errors.js';
 import { findListing, lockListing } from '../models/listingModel.js';
-import { logModerationAction } from '../models/moderationLogModel.js';
 import { normalizeListingDetails } from '../utils/listingDetails.js';
+import { applyEditorChange } from './editorService.js';
 import { createListing, deleteListing, updateListing } from './listingService.js';
 import { attachMedia, releaseMedia, replaceMedia } from './mediaService.js';
 
@@ -17,15 +17,6 @@ export function assertOwnerless(listing) {
   return listing;
 }
 
-function logListingAction(transaction, { moderatorId, action, listingId }) {
-  return logModerationAction(transaction, {
-    moderatorId,
-    action,
-    targetType: 'listing',
-    targetId: listingId,
-  });
-}
-
 export async function getOwnerlessListing(listingId) {
   return assertOwnerless(await findListing(db, listingId));
 }
@@ -33,21 +24,22 @@ export async function getOwnerlessListing(listingId) {
 /** Publishes a listing with no owner, and returns its id. */
 export function createOwnerlessListing({ moderatorId, input }) {
   const details = normalizeListingDetails(input);
-  return db.transaction(async (transaction) => {
+  const entry = { moderatorId, action: 'create', targetType: 'listing' };
+  return applyEditorChange(entry, async (transaction) => {
     await attachMedia(transaction, { userId: moderatorId, mediaIds: details.photoIds });
     const listing = await createListing(transaction, {
       ...details,
       status: 'approved',
       editedAt: new Date(),
     });
-    await logListingAction(transaction, { moderatorId, action: 'create', listingId: listing.id });
     return listing.id;
   });
 }
 
 export function updateOwnerlessListing({ moderatorId, listingId, input }) {
   const details = normalizeListingDetails(input);
-  return db.transaction(async (transaction) => {
+  const entry = { moderatorId, action: 'update', targetType: 'listing', targetId: listingId };
+  return applyEditorChange(entry, async (transaction) => {
     const listing = assertOwnerless(await lockListing(transaction, listingId));
     await replaceMedia(transaction, {
       userId: moderatorId,
@@ -55,15 +47,14 @@ export function updateOwnerlessListing({ moderatorId, listingId, input }) {
       nextIds: details.photoIds,
     });
     await updateListing(transaction, listingId, { ...details, editedAt: new Date() });
-    await logListingAction(transaction, { moderatorId, action: 'update', listingId });
   });
 }
 
 export function deleteOwnerlessListing({ moderatorId, listingId }) {
-  return db.transaction(async (transaction) => {
+  const entry = { moderatorId, action: 'delete', targetType: 'listing', targetId: listingId };
+  return applyEditorChange(entry, async (transaction) => {
     const listing = assertOwnerless(await lockListing(transaction, listingId));
     await deleteListing(transaction, listingId);
     await releaseMedia(transaction, listing.photoIds);
-    await logListingAction(transaction, { moderatorId, action: 'delete', listingId });
   });
 }

@@ -49,7 +49,7 @@ async function recordDecision(transaction, listing, { moderatorId, action, reaso
     userId: listing.ownerId,
     type: action === 'approve' ? 'listingApproved' : 'listingRejected',
     params: { name: listing.name, reason },
-    link: `/my-listings/${listing.id}?tab=details`,
+    link: `/my-listings/${listing.id}?segment=details`,
   });
 }
 

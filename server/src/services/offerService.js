@@ -1,4 +1,3 @@
-import { compact } from 'lodash-es';
 import { BOOKABLE_CATEGORIES } from '../constants/bookings.js';
 import { db } from '../db.js';
 import { assertFound, ConflictError } from '../errors.js';
@@ -8,8 +7,9 @@ import * as offerModel from '../models/offerModel.js';
 import { assertSearchDates } from '../utils/bookingDates.js';
 import { convertToKurus } from '../utils/money.js';
 import { getVisibleListing } from './catalogService.js';
+import { replacePhoto } from './editorService.js';
 import { updateListing } from './listingService.js';
-import { attachMedia, releaseMedia, replaceMedia } from './mediaService.js';
+import { attachMedia, releaseMedia } from './mediaService.js';
 
 // Every write here locks the listing first, as the booking transactions do.
 
@@ -69,11 +69,7 @@ export function updateOffer({ userId, listingId, offerId, input }) {
     if (bookedDates.some(({ bookingCount }) => bookingCount > input.quantity)) {
       throw new ConflictError('quantityBelowBookings', { field: 'quantity' });
     }
-    await replaceMedia(transaction, {
-      userId,
-      previousIds: compact([offer.photoId]),
-      nextIds: compact([input.photoId]),
-    });
+    await replacePhoto(transaction, userId, offer, input);
     await offerModel.updateOffer(transaction, offerId, convertToOfferFields(input));
     await refreshMinPrice(transaction, listingId);
   });

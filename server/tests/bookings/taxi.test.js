@@ -41,7 +41,10 @@ describe('taxi operators', () => {
 
     const response = await guestApi.get('/taxi-operators').query({ lat, lng });
 
-    expect(response.body.items.map(({ name }) => name)).toEqual(['Meydan Taksi', 'Off duty']);
+    expect(response.body.items.map(({ listing }) => listing.name)).toEqual([
+      'Meydan Taksi',
+      'Off duty',
+    ]);
   });
 
   it('takes no requests off duty', async () => {

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { BOOKABLE_CATEGORIES } from '../../constants/bookings';
 import { CATEGORIES, HEALTH_AND_STATE_CATEGORIES, PRICE_LEVELS } from '../../constants/categories';
 import { useLocateUser } from '../../hooks/usePosition';
-import { formatPriceLevel } from '../../utils/format';
+import { formatPrice, formatPriceLevel } from '../../utils/format';
 import { Chip, ChipRow, OptionChip } from '../ui';
+
+const MAX_PRICES = [1000, 1500, 2000, 3000, 5000, 10_000];
 
 /** `filters` holds query parameters of `GET /listings`. `onChange` receives the changed ones. */
 export function ListingFilters({ category, filters, onChange }) {
@@ -17,9 +20,18 @@ export function ListingFilters({ category, filters, onChange }) {
       description: t(`priceLevels.${value}`),
     })),
   ];
+  const isBookable = BOOKABLE_CATEGORIES.includes(category);
+  const maxPriceOptions = [
+    { value: undefined, label: t('filters.anyPrice') },
+    ...MAX_PRICES.map((value) => ({
+      value,
+      label: t('bookings:search.upTo', { price: formatPrice(value) }),
+    })),
+  ];
   const sortOptions = [
     { value: undefined, label: t('filters.recommended') },
     { value: 'nearest', label: t('filters.nearest') },
+    ...(isBookable ? [{ value: 'price', label: t('bookings:search.cheapest') }] : []),
   ];
 
   async function changeSort(sort) {
@@ -33,8 +45,26 @@ export function ListingFilters({ category, filters, onChange }) {
     onChange({ [name]: filters[name] === value ? undefined : value });
   }
 
+  const sortChip = (
+    <OptionChip
+      title={t('filters.sort')}
+      options={sortOptions}
+      value={filters.sort}
+      onChange={changeSort}
+    />
+  );
   return (
     <ChipRow>
+      {isBookable && sortChip}
+      {isBookable && (
+        <OptionChip
+          title={t('business:offers.price', { context: category })}
+          label={t('bookings:search.maxPrice')}
+          options={maxPriceOptions}
+          value={filters.maxPrice}
+          onChange={(maxPrice) => onChange({ maxPrice })}
+        />
+      )}
       <Chip
         label={t('filters.openNow')}
         isSelected={filters.openNow}
@@ -49,12 +79,7 @@ export function ListingFilters({ category, filters, onChange }) {
           onChange={(priceLevel) => onChange({ priceLevel })}
         />
       )}
-      <OptionChip
-        title={t('filters.sort')}
-        options={sortOptions}
-        value={filters.sort}
-        onChange={changeSort}
-      />
+      {!isBookable && sortChip}
       {subcategories.map((subcategory) => (
         <Chip
           key={subcategory}

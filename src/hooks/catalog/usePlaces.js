@@ -1,5 +1,5 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { listCities } from '../../api/places';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { geocodeText, listCities, reverseGeocode } from '../../api/places';
 import { OFFLINE_QUERY } from '../../services/offlineCache';
 
 export function useCities(q) {
@@ -10,4 +10,17 @@ export function useCities(q) {
     placeholderData: keepPreviousData,
     ...(!q && OFFLINE_QUERY),
   });
+}
+
+export function useGeocode({ q, city }) {
+  return useQuery({
+    queryKey: ['geocode', q, city],
+    queryFn: () => geocodeText({ q, city }),
+    select: (data) => data.items,
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useReverseGeocode() {
+  return useMutation({ mutationFn: reverseGeocode });
 }

@@ -1,5 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BookingSearchBar } from '../../components/bookings/BookingSearchBar';
+import { AddBusinessLink } from '../../components/business/AddBusinessLink';
 import { CityButton } from '../../components/catalog/CityButton';
 import { ListingFilters } from '../../components/catalog/ListingFilters';
 import { ListingList } from '../../components/catalog/ListingList';
@@ -11,8 +12,10 @@ import {
   SearchField,
   SegmentedControl,
 } from '../../components/ui';
+import { BOOKABLE_CATEGORIES } from '../../constants/bookings';
 import { HEALTH_AND_STATE_CATEGORIES } from '../../constants/categories';
 import { useArea } from '../../hooks/catalog/useArea';
+import { useListingFilters } from '../../hooks/catalog/useListingFilters';
 import { useListings } from '../../hooks/catalog/useListings';
 import { useSearchText } from '../../hooks/useSearchText';
 import { getAreaName } from '../../utils/listingText';
@@ -22,22 +25,18 @@ export function ListingListScreen({ navigation, route }) {
   const { category } = route.params;
   const area = useArea();
   const { text, setText, q } = useSearchText();
-  const [filters, setFilters] = useState({});
+  const { filters, hasFilters, changeFilters, clearFilters } = useListingFilters(category);
   const query = useListings({ city: area.city, district: area.district, category, q, ...filters });
   const isHealthAndState = HEALTH_AND_STATE_CATEGORIES.includes(category);
-  const hasFilters = Boolean(q) || Object.values(filters).some(Boolean);
-
-  function changeFilters(changes) {
-    setFilters((currentFilters) => ({ ...currentFilters, ...changes }));
-  }
+  const isFiltered = Boolean(q) || hasFilters;
 
   function changeCategory(nextCategory) {
     changeFilters({ subcategory: undefined });
     navigation.setParams({ category: nextCategory });
   }
 
-  function clearFilters() {
-    setFilters({});
+  function clearSearchAndFilters() {
+    clearFilters();
     setText('');
   }
 
@@ -59,14 +58,16 @@ export function ListingListScreen({ navigation, route }) {
         value={text}
         onChangeText={setText}
       />
+      {BOOKABLE_CATEGORIES.includes(category) && <BookingSearchBar kind={category} />}
     </>
   );
   const emptyState = (
     <EmptyState
       title={t('common:nothingFound')}
-      message={t(hasFilters ? 'list.emptyFiltered' : 'list.empty', { area: getAreaName(area) })}
+      message={t(isFiltered ? 'list.emptyFiltered' : 'list.empty', { area: getAreaName(area) })}
     >
-      {hasFilters && <Button label={t('common:clearFilters')} onPress={clearFilters} />}
+      {isFiltered && <Button label={t('common:clearFilters')} onPress={clearSearchAndFilters} />}
+      <AddBusinessLink />
     </EmptyState>
   );
 

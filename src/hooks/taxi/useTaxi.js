@@ -1,0 +1,33 @@
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import * as taxiApi from '../../api/taxi';
+import { usePagedQuery } from '../usePagedQuery';
+
+const meta = { invalidates: ['taxi', 'myListings'] };
+
+export function useTaxiOperators({ lat, lng }) {
+  return useQuery({
+    queryKey: ['listings', 'taxiOperators', lat, lng],
+    queryFn: () => taxiApi.listTaxiOperators({ lat, lng }),
+    select: (data) => data.items.map(({ listing, phone }) => ({ ...listing, phone })),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useTaxiRequests(params) {
+  return usePagedQuery({ queryKey: ['taxi', 'list'], fetchPage: taxiApi.listTaxiRequests, params });
+}
+
+export function useTaxiRequest(requestId) {
+  return useQuery({
+    queryKey: ['taxi', 'detail', requestId],
+    queryFn: () => taxiApi.getTaxiRequest(requestId),
+  });
+}
+
+export function useCreateTaxiRequest() {
+  return useMutation({ mutationFn: taxiApi.createTaxiRequest, meta });
+}
+
+export function useChangeTaxiStatus() {
+  return useMutation({ mutationFn: taxiApi.changeTaxiStatus, meta });
+}

@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { PriceField } from '../../components/business/PriceField';
+import { QueryScreen } from '../../components/business/QueryScreen';
+import { StepperRow } from '../../components/business/StepperRow';
+import { PhotoField } from '../../components/media/PhotoField';
+import { FormScreen, FormTextField, Notice, RowGroup, WriteButton } from '../../components/ui';
+import { LIMITS } from '../../constants/limits';
+import { useDeleteOffer, useOffers, useSaveOffer } from '../../hooks/business/useOffers';
+import { convertToFormFile, useUploads } from '../../hooks/media/useUploads';
+import { useDeleteAction } from '../../hooks/useDeleteAction';
+import { parsePrice } from '../../utils/price';
+
+function createFormValues({ name = '', price = '', capacity = 2, quantity = 1, photo } = {}) {
+  return {
+    name,
+    price: String(price),
+    capacity,
+    quantity,
+    photos: photo ? [convertToFormFile(photo)] : [],
+  };
+}
+
+function OfferForm({ title, listingId, kind, offer }) {
+  const { t } = useTranslation('business');
+  const navigation = useNavigation();
+  const { control, handleSubmit, formState } = useForm({ defaultValues: createFormValues(offer) });
+  const uploads = useUploads();
+  const saveOffer = useSaveOffer();
+  const deleteOffer = useDeleteOffer();
+  const offerKey = { listingId, offerId: offer?.id };
+  const closeOnSuccess = { onSuccess: () => navigation.goBack() };
+  const deleteAction = useDeleteAction({
+    title: t('offers.deleteTitle'),
+    onDelete: () => deleteOffer.mutate(offerKey, closeOnSuccess),
+  });
+
+  async function submitOffer({ photos, price, ...fields }) {
+    const photoIds = await uploads.uploadFiles(photos);
+    if (photoIds) {
+      const input = { ...fields, price: parsePrice(price), photoId: photoIds[0] };
+      saveOffer.mutate({ ...offerKey, input }, closeOnSuccess);
+    }
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      submitLabel={t('common:save')}
+      isDirty={formState.isDirty}
+      isBusy={uploads.isUploading || saveOffer.isPending || deleteOffer.isPending}
+      onSubmit={handleSubmit(submitOffer)}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('fields.name')}
+        placeholder={t('offers.namePlaceholder', { context: kind })}
+        limits={LIMITS.OfferInput.name}
+      />
+      <PriceField
+        control={control}
+        label={t('offers.price', { context: kind })}
+        limits={LIMITS.OfferInput.price}
+      />
+      <RowGroup>
+        <StepperRow
+          control={control}
+          name="capacity"
+          title={t('bookings:guests', { context: kind })}
+          subtitle={t('offers.capacityHint')}
+          limits={LIMITS.OfferInput.capacity}
+        />
+        <StepperRow
+          control={control}
+          name="quantity"
+          title={t('offers.quantity')}
+          subtitle={t('offers.quantityHint')}
+          limits={LIMITS.OfferInput.quantity}
+        />
+      </RowGroup>
+      <PhotoField
+        control={control}
+        name="photos"
+        label={t('offers.photo')}
+        maxCount={1}
+        uploads={uploads}
+      />
+      <Notice text={t('offers.notice')} />
+      {offer && (
+        <WriteButton variant="danger" label={deleteAction.label} onPress={deleteAction.onPress} />
+      )}
+    </FormScreen>
+  );
+}
+
+export function OfferEditorScreen({ route }) {
+  const { t } = useTranslation('business');
+  const { listingId, offerId, kind } = route.params;
+  const title = t(offerId ? 'offers.edit' : 'offers.add');
+  return (
+    <QueryScreen query={useOffers(listingId)} title={title}>
+      {(offers) => (
+        <OfferForm
+          title={title}
+          listingId={listingId}
+          kind={kind}
+          offer={offers.find(({ id }) => id === offerId)}
+        />
+      )}
+    </QueryScreen>
+  );
+}
