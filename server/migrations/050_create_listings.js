@@ -19,6 +19,7 @@ const SORT_AND_FILTER_COLUMNS = [
   'id',
   'open_hour_mask',
   'price_level',
+  'min_price_kurus',
   'subcategory',
   'district',
 ];
@@ -70,6 +71,10 @@ export async function up(knex) {
     table.index(
       ['status', 'quadkey', 'category', 'lat', 'lng', 'city', 'open_hour_mask'],
       'by_quadkey',
+    );
+    table.index(
+      ['status', 'city', 'category', 'quadkey', 'lat', 'lng', 'open_hour_mask'],
+      'by_city_quadkey',
     );
   });
   await createTermTable(knex, 'listing_terms');

@@ -5,7 +5,16 @@ import { selectListings } from './listingFilters.js';
 import { LISTING_SUMMARY_COLUMNS } from './listingModel.js';
 
 // The last radius covers Turkey from any point on Earth.
-const SEARCH_RADII_METERS = [600, 2500, 10_000, 50_000, 300_000, 50_000_000];
+const NATIONAL_INDEX = {
+  name: 'by_quadkey',
+  radiiMeters: [1200, 6000, 40_000, 300_000, 50_000_000],
+};
+// One category of one city has few rows, so fewer and wider steps cost less than more queries.
+const CITY_INDEX = { name: 'by_city_quadkey', radiiMeters: [2000, 15_000, 50_000_000] };
+
+function chooseIndex({ city, category }) {
+  return city && category ? CITY_INDEX : NATIONAL_INDEX;
+}
 
 /** Returns up to `rowCount` summary rows within `radiusMeters`, nearest first. */
 export function listListingsWithin(
@@ -14,7 +23,7 @@ export function listListingsWithin(
   { origin, radiusMeters, after = [0, 0], rowCount },
 ) {
   const distance = buildDistanceSql(connection, origin);
-  const nearestIds = selectListings(connection, 'by_quadkey', filters)
+  const nearestIds = selectListings(connection, chooseIndex(filters).name, filters)
     .select('listings.id', { distanceMeters: distance })
     // Distances are rounded, so the bounds include one more metre.
     .modify(filterByQuadkeys, getBoundsAround(origin, radiusMeters + 1))
@@ -34,7 +43,7 @@ export async function listNearestListings(connection, filters, { cursor, limit }
   const startMeters = Math.max(after[0], 0);
   const origin = { lat: filters.lat, lng: filters.lng };
   let rows;
-  for (const radiusMeters of SEARCH_RADII_METERS) {
+  for (const radiusMeters of chooseIndex(filters).radiiMeters) {
     rows = await listListingsWithin(connection, filters, {
       origin,
       radiusMeters: startMeters + radiusMeters,
@@ -50,7 +59,7 @@ export async function listNearestListings(connection, filters, { cursor, limit }
 
 /** Computes from the listings the same totals that `listStoredCells` reads. */
 export function listLiveCells(connection, filters, { bounds, level }) {
-  return selectListings(connection, 'by_quadkey', filters)
+  return selectListings(connection, NATIONAL_INDEX.name, filters)
     .count({ listingCount: '*' })
     .sum({ idSum: 'listings.id', latSum: 'lat', lngSum: 'lng' })
     .min({ category: 'category' })

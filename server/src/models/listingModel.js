@@ -1,4 +1,5 @@
 import { compact } from 'lodash-es';
+import { db } from '../db.js';
 import { listListingNames } from '../utils/listingIdentity.js';
 import { computeOpenHourMask } from '../utils/openingHours.js';
 import { getQuadkey } from '../utils/quadkeys.js';
@@ -6,27 +7,14 @@ import { computeSortKey } from '../utils/ranking.js';
 import { buildSearchText, getTag } from '../utils/searchTerms.js';
 import { tokenizeText } from '../utils/searchText.js';
 
-/** The columns that `serializeListingSummary` reads. */
+const SUMMARY_COLUMN_NAMES =
+  `id category subcategory name name_en name_ru city district lat lng hours
+  price_level photo_ids artwork min_price_kurus is_on_duty rating_sum rating_count`.split(/\s+/);
+
+/** The columns that `serializeListingSummary` reads. As raw SQL, they are not quoted per request. */
 export const LISTING_SUMMARY_COLUMNS = [
-  'id',
-  'category',
-  'subcategory',
-  'name',
-  'nameEn',
-  'nameRu',
-  'city',
-  'district',
-  'lat',
-  'lng',
-  'hours',
-  'priceLevel',
-  'photoIds',
-  'artwork',
-  'minPriceKurus',
-  'isOnDuty',
-  'ratingSum',
-  'ratingCount',
-].map((column) => `listings.${column}`);
+  db.raw(SUMMARY_COLUMN_NAMES.map((name) => `listings.${name}`).join(', ')),
+];
 
 const DEFAULT_FIELDS = {
   ownerId: null,

@@ -3,6 +3,7 @@ import { clamp, range } from 'lodash-es';
 // A quadkey interleaves the bits of a point's grid column and row (a Morton code), so the points
 // of a grid cell form one key range. Level N divides 360 degrees into 2^N cells.
 const MAX_LEVEL = 22;
+const MAX_RANGE_COUNT = 9;
 
 function getGridIndex(degrees, level) {
   return clamp(Math.floor(((degrees + 180) / 360) * 2 ** level), 0, 2 ** level - 1);
@@ -54,7 +55,7 @@ export function coverBounds(bounds, maxCellCount) {
 
 /** Knex modifier that limits a query to the quadkey ranges that cover `bounds`. */
 export function filterByQuadkeys(query, bounds) {
-  const { level, cells } = coverBounds(bounds, 12);
+  const { level, cells } = coverBounds(bounds, MAX_RANGE_COUNT);
   const cellSize = getCellSize(level);
   query.whereRaw(
     `(${cells.map(() => 'quadkey BETWEEN ? AND ?').join(' OR ')})`,

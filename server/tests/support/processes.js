@@ -1,15 +1,9 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import net from 'node:net';
 import { expect, onTestFinished, vi } from 'vitest';
+import { findFreePort } from './ports.js';
 
-export async function findFreePort() {
-  const server = net.createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
+export { findFreePort };
 
 /** Starts the release entry point as a child process that is killed when the test ends. */
 export async function startReleaseServer(settings = {}) {

@@ -1,17 +1,10 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import net from 'node:net';
 import os from 'node:os';
 import mysql from 'mysql2/promise';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { createTemporaryDirectory } from './imports.js';
-import { findFreePort } from './processes.js';
-
-async function connectToPort(port) {
-  const socket = net.connect(port, '127.0.0.1');
-  await once(socket, 'connect');
-  socket.destroy();
-}
+import { findFreePort, waitForPort } from './ports.js';
 
 /** Starts a program that listens on `port`. It can be killed and started again until the test ends. */
 async function startService(command, args, port) {
@@ -21,7 +14,7 @@ async function startService(command, args, port) {
   async function startProcess() {
     child = spawn(command, args, { stdio: 'ignore' });
     exitPromise = once(child, 'exit');
-    await vi.waitFor(() => connectToPort(port), { timeout: 60_000, interval: 100 });
+    await waitForPort(port);
   }
 
   async function killProcess() {
