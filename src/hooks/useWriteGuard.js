@@ -16,15 +16,16 @@ export function takePendingAction() {
 /**
  * `guardWrite(action)` returns a handler that runs `action` for a member. A guest signs in first
  * and then continues with it. Controls also use `isOffline` to show that they are disabled.
+ * The option `worksOffline` is for actions that only open a local draft.
  */
 export function useWriteGuard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
 
-  function guardWrite(action) {
+  function guardWrite(action, { worksOffline = false } = {}) {
     return () => {
-      if (isOffline) {
+      if (isOffline && !worksOffline) {
         showErrorToast(t('offline.writeDisabled'));
       } else if (getMember()) {
         action();

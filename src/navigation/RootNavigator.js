@@ -2,9 +2,11 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ModalHost } from '../components/ui/ModalHost';
 import { useAccountSync } from '../hooks/account/useAccountSync';
+import { useReminderScheduling } from '../hooks/bills/useReminderScheduling';
 import { usePushNotifications } from '../hooks/notifications/usePushNotifications';
 import { useColors, useIsDarkMode } from '../theme';
 import { AccessGate } from './AccessGate';
+import { ActivityBars } from './ActivityBars';
 import { linking } from './linking';
 import { routes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -14,6 +16,7 @@ const Stack = createNativeStackNavigator();
 function RootStack() {
   useAccountSync();
   usePushNotifications();
+  useReminderScheduling();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -46,7 +49,9 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={theme} linking={linking}>
       <ModalHost>
-        <RootStack />
+        <ActivityBars>
+          <RootStack />
+        </ActivityBars>
       </ModalHost>
     </NavigationContainer>
   );

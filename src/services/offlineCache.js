@@ -9,14 +9,20 @@ const MAX_CACHE_LENGTH = 600_000;
 /** Query options that keep the query's data readable offline and after a restart. */
 export const OFFLINE_QUERY = { meta: { isPersisted: true }, gcTime: Infinity };
 
-/** Serializes the most recently fetched queries that fit into MAX_CACHE_LENGTH. */
+function isBookingQuery({ queryKey }) {
+  return queryKey[0] === 'bookings';
+}
+
+/** Serializes what fits into MAX_CACHE_LENGTH: bookings with their vouchers, then the newest queries. */
 export function serializeCache(cache) {
-  const newestFirst = [...cache.clientState.queries].sort(
-    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  const rankedQueries = [...cache.clientState.queries].sort(
+    (first, second) =>
+      isBookingQuery(second) - isBookingQuery(first) ||
+      second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );
   const queries = [];
   let remainingLength = MAX_CACHE_LENGTH;
-  for (const query of newestFirst) {
+  for (const query of rankedQueries) {
     const { length } = JSON.stringify(query);
     if (length <= remainingLength) {
       queries.push(query);

@@ -12,4 +12,13 @@ describe('serializeCache', () => {
 
     expect(queries.map((query) => query.queryKey)).toEqual([[3], [2]]);
   });
+
+  it('keeps an old booking before newer queries', () => {
+    const booking = { ...buildQuery(1), queryKey: ['bookings'] };
+    const cache = { clientState: { queries: [buildQuery(2), buildQuery(3), booking] } };
+
+    const { queries } = JSON.parse(serializeCache(cache)).clientState;
+
+    expect(queries.map((query) => query.queryKey)).toEqual([['bookings'], [3]]);
+  });
 });

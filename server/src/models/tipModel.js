@@ -31,7 +31,7 @@ export function findTip(connection, tipId) {
 }
 
 export function insertTip(connection, tip) {
-  return insertRow(connection, 'tips', { ...tip, createdAt: new Date() });
+  return insertRow(connection, 'tips', { createdAt: new Date(), ...tip });
 }
 
 export function deleteTip(connection, tipId) {

@@ -10,14 +10,14 @@ export function HomeTopBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { guardWrite, isOffline } = useWriteGuard();
-  const { notificationCount } = useBadges();
+  const { notificationCount, messageCount } = useBadges();
 
   function openCreateMenu() {
-    const actions = CREATE_MENU.map(({ labelKey, route, ...appearance }) => ({
+    const actions = CREATE_MENU.map(({ labelKey, route, hasDraft, ...appearance }) => ({
       ...appearance,
       label: t(labelKey),
-      disabled: isOffline,
-      onPress: guardWrite(() => navigation.navigate(route)),
+      disabled: isOffline && !hasDraft,
+      onPress: guardWrite(() => navigation.navigate(route), { worksOffline: hasDraft }),
     }));
     showActions({ title: t('home:create'), actions });
   }
@@ -42,6 +42,13 @@ export function HomeTopBar() {
         size={26}
         label={t('home:create')}
         onPress={openCreateMenu}
+      />
+      <IconButton
+        variant="overlay"
+        icon="chatbubble-outline"
+        label={t('menu.inbox')}
+        badgeCount={messageCount}
+        onPress={() => navigation.navigate('Inbox')}
       />
     </Row>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useKeyboardOffset } from '../../hooks/useBottomInset';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { BottomBar } from './BottomBar';
 import { Column } from './Column';
@@ -26,7 +26,7 @@ export function FormScreen({
   children,
   ...screenProps
 }) {
-  const bottomInset = useBottomInset();
+  const keyboardOffset = useKeyboardOffset();
   useDiscardConfirmation(isDirty && !isBusy);
 
   return (
@@ -39,7 +39,7 @@ export function FormScreen({
       >
         {children}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: bottomInset }}>
+      <KeyboardStickyView offset={{ opened: keyboardOffset }}>
         <BottomBar>
           {summary && <Column fill>{summary}</Column>}
           <WriteButton
