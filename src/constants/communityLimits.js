@@ -1,1 +1,35 @@
-export const COMMUNITY_LIMITS = {};
+const MEET_INTERESTS = [
+  'coffee',
+  'food',
+  'languages',
+  'hiking',
+  'sea',
+  'travel',
+  'history',
+  'art',
+  'music',
+  'cinema',
+  'books',
+  'photography',
+  'sports',
+  'yoga',
+  'dancing',
+  'games',
+  'technology',
+  'pets',
+];
+
+export const COMMUNITY_LIMITS = {
+  CommentInput: { text: { minLength: 1, maxLength: 500 } },
+  GalleryPhotoInput: { caption: { maxLength: 200 } },
+  LocationShareInput: { minutes: { enum: [15, 60, 480] } },
+  MeetProfileInput: {
+    displayName: { minLength: 1, maxLength: 30 },
+    age: { minimum: 18, maximum: 99 },
+    minAge: { minimum: 18, maximum: 99 },
+    maxAge: { minimum: 18, maximum: 99 },
+    interests: { maxItems: 5, items: { enum: MEET_INTERESTS } },
+  },
+  MessageInput: { text: { minLength: 1, maxLength: 2000 } },
+  PostInput: { text: { maxLength: 2000 }, mediaIds: { maxItems: 10 } },
+};

@@ -16,6 +16,7 @@ const AFFECTED_RESOURCES = [
   'gallery',
   'tips',
   'ads',
+  'home',
   'meet',
   'conversations',
   'notifications',

@@ -5,7 +5,8 @@ import { createThemedStyles, radii } from '../../theme';
 import { getTurkeyTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { getCityName } from '../../utils/listingText';
-import { Avatar, Column, HeaderGradient, IconButton, Row, Text } from '../ui';
+import { OwnStatsCard, STATS_CARD_OVERLAP } from '../people/OwnStatsCard';
+import { Avatar, Column, HeaderGradient, IconButton, OfflineBanner, Row, Text } from '../ui';
 
 export function ProfileHeader({ member }) {
   const { t } = useTranslation('account');
@@ -14,32 +15,36 @@ export function ProfileHeader({ member }) {
   const memberSince = t('profile.memberSince', { year: getTurkeyTime(member.createdAt).year() });
 
   return (
-    <HeaderGradient>
-      <Row gap={14} style={styles.header}>
-        <View style={styles.avatarRing}>
-          <Avatar name={member.displayName} url={member.avatar?.thumbUrl} size={68} />
-        </View>
-        <Column fill>
-          <Text role="heading" variant="heading" color="onHeader" numberOfLines={2}>
-            {member.displayName}
-          </Text>
-          <Text variant="caption" color="onHeader">
-            {joinDetails(getCityName(member.city), memberSince)}
-          </Text>
-        </Column>
-        <IconButton
-          variant="surface"
-          icon="pencil"
-          size={20}
-          label={t('profile.edit')}
-          onPress={() => navigation.navigate('EditProfile')}
-        />
-      </Row>
-    </HeaderGradient>
+    <>
+      <HeaderGradient>
+        <OfflineBanner />
+        <Row gap={14} style={styles.header}>
+          <View style={styles.avatarRing}>
+            <Avatar name={member.displayName} url={member.avatar?.thumbUrl} size={68} />
+          </View>
+          <Column fill>
+            <Text role="heading" variant="heading" color="onHeader" numberOfLines={2}>
+              {member.displayName}
+            </Text>
+            <Text variant="caption" color="onHeader">
+              {joinDetails(getCityName(member.city), memberSince)}
+            </Text>
+          </Column>
+          <IconButton
+            variant="surface"
+            icon="pencil"
+            size={20}
+            label={t('profile.edit')}
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        </Row>
+      </HeaderGradient>
+      <OwnStatsCard member={member} />
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  header: { padding: 16, paddingBottom: 20 },
+  header: { padding: 16, paddingBottom: 16 + STATS_CARD_OVERLAP },
   avatarRing: { padding: 3, borderRadius: radii.pill, backgroundColor: colors.white },
 }));

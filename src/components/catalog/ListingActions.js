@@ -1,11 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useEnquiry } from '../../hooks/chat/useEnquiry';
 import { callPhone, openDirections, openExternalUrl } from '../../services/externalApps';
+import { useMember } from '../../stores/sessionStore';
 import { RoundAction, Row } from '../ui';
 
 export function ListingActions({ listing }) {
   const { t } = useTranslation('catalog');
   const navigation = useNavigation();
+  const member = useMember();
+  const { openEnquiry, isDisabled } = useEnquiry({ kind: 'listing', subjectId: listing.id });
+  const canMessage = listing.ownerId !== null && listing.ownerId !== member?.id;
+  // Four actions fit a narrow screen. The overflow menu always has Show to driver.
+  const isRowFull = canMessage && Boolean(listing.phone && listing.website);
 
   return (
     <Row gap={2} align="flex-start">
@@ -14,6 +21,14 @@ export function ListingActions({ listing }) {
           icon="call"
           label={t('actions.call')}
           onPress={() => callPhone(listing.phone)}
+        />
+      )}
+      {canMessage && (
+        <RoundAction
+          icon="chatbubble"
+          label={t('chat:messageAction')}
+          disabled={isDisabled}
+          onPress={openEnquiry}
         />
       )}
       <RoundAction
@@ -28,11 +43,13 @@ export function ListingActions({ listing }) {
           onPress={() => openExternalUrl(listing.website)}
         />
       )}
-      <RoundAction
-        icon="car"
-        label={t('driver.title')}
-        onPress={() => navigation.navigate('ShowToDriver', { listingId: listing.id })}
-      />
+      {!isRowFull && (
+        <RoundAction
+          icon="car"
+          label={t('driver.title')}
+          onPress={() => navigation.navigate('ShowToDriver', { listingId: listing.id })}
+        />
+      )}
     </Row>
   );
 }

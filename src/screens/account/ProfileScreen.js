@@ -3,7 +3,7 @@ import { GuestCard } from '../../components/account/GuestCard';
 import { ProfileHeader } from '../../components/account/ProfileHeader';
 import { ProfileMenu } from '../../components/account/ProfileMenu';
 import { SignOutButton } from '../../components/account/SignOutButton';
-import { Column, OfflineBanner, Screen, ScrollContent } from '../../components/ui';
+import { Column, Screen, ScrollContent } from '../../components/ui';
 import { useMember } from '../../stores/sessionStore';
 
 export function ProfileScreen() {
@@ -23,7 +23,6 @@ export function ProfileScreen() {
   return (
     <Column fill>
       <ProfileHeader member={member} />
-      <OfflineBanner />
       <ScrollContent>
         <ProfileMenu />
         <SignOutButton />

@@ -1,1 +1,5 @@
-export const communityQueues = [];
+import { PhotoQueue } from '../../gallery/PhotoQueue';
+
+export const communityQueues = [
+  { key: 'photos', labelKey: 'gallery:queue', Component: PhotoQueue },
+];

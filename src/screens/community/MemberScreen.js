@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { PostList } from '../../components/feed/PostList';
+import { MemberMenuButton } from '../../components/people/MemberMenuButton';
+import { MemberProfileCard } from '../../components/people/MemberProfileCard';
+import { TipCard } from '../../components/tips/TipCard';
+import {
+  Column,
+  EmptyState,
+  PagedList,
+  QueryView,
+  Screen,
+  SegmentedControl,
+  SkeletonList,
+} from '../../components/ui';
+import { useMemberPosts } from '../../hooks/feed/usePosts';
+import { useMemberProfile } from '../../hooks/people/usePeople';
+import { useTips } from '../../hooks/tips/useTips';
+import { useSegmentParam } from '../../hooks/useSegmentParam';
+import { useMember } from '../../stores/sessionStore';
+
+function MemberContent({ profile, isOwnProfile }) {
+  const { t } = useTranslation('people');
+  const segment = useSegmentParam(['posts', 'tips'], (name) => t(`content.${name}.title`));
+  const postsQuery = useMemberPosts(profile.id);
+  const tipsQuery = useTips({ userId: profile.id });
+  const listProps = {
+    header: (
+      <Column gap={12}>
+        <MemberProfileCard profile={profile} isOwnProfile={isOwnProfile} />
+        <SegmentedControl {...segment} />
+      </Column>
+    ),
+    empty: (
+      <EmptyState
+        artwork="messages"
+        title={t(`content.${segment.value}.emptyTitle`)}
+        message={t(`content.${segment.value}.emptyMessage`)}
+      />
+    ),
+  };
+
+  return segment.value === 'posts' ? (
+    <PostList query={postsQuery} {...listProps} />
+  ) : (
+    <PagedList query={tipsQuery} renderItem={(tip) => <TipCard tip={tip} />} {...listProps} />
+  );
+}
+
+export function MemberScreen({ route }) {
+  const { t } = useTranslation();
+  const { memberId } = route.params;
+  const query = useMemberProfile(memberId);
+  const isOwnProfile = useMember().id === memberId;
+
+  return (
+    <Screen
+      title={t('tabs.profile')}
+      actions={query.isSuccess && !isOwnProfile && <MemberMenuButton member={query.data} />}
+    >
+      <QueryView query={query} skeleton={<SkeletonList shape="photo" count={2} />}>
+        {(profile) => (
+          <MemberContent key={profile.id} profile={profile} isOwnProfile={isOwnProfile} />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { DeckSkeleton } from '../../components/meet/DeckSkeleton';
+import { MeetDeck } from '../../components/meet/MeetDeck';
+import { MeetIntro } from '../../components/meet/MeetIntro';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  QueryView,
+  Screen,
+  ScrollContent,
+} from '../../components/ui';
+import { useMeetProfile } from '../../hooks/meet/useMeet';
+
+export function MeetScreen({ navigation }) {
+  const { t } = useTranslation('meet');
+  const query = useMeetProfile();
+  const openProfile = () => navigation.navigate('MeetProfile');
+
+  function renderContent(profile) {
+    if (!profile) {
+      return <MeetIntro />;
+    }
+    if (profile.visible) {
+      return <MeetDeck />;
+    }
+    return (
+      <ScrollContent>
+        <EmptyState artwork="favorites" title={t('hidden.title')} message={t('hidden.message')}>
+          <Button label={t('hidden.action')} onPress={openProfile} />
+        </EmptyState>
+      </ScrollContent>
+    );
+  }
+
+  const actions = query.data && (
+    <>
+      <IconButton
+        variant="header"
+        icon="chatbubbles-outline"
+        label={t('matches.title')}
+        onPress={() => navigation.navigate('Matches')}
+      />
+      <IconButton
+        variant="header"
+        icon="options-outline"
+        label={t('profile.title')}
+        onPress={openProfile}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('title')} actions={actions}>
+      <QueryView query={query} skeleton={<DeckSkeleton />}>
+        {renderContent}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import i18n from '../locales/i18n';
+import { addDays, formatDate, formatTimeAgo, getTurkeyDate } from './dates';
+
+/** Returns the line below a name in the inbox. */
+export function describeLastMessage({ kind, lastMessage }) {
+  if (!lastMessage) {
+    return i18n.t(kind === 'match' ? 'chat:preview.newMatch' : 'chat:preview.sayHello');
+  }
+  const text = lastMessage.kind === 'location' ? i18n.t('chat:location.title') : lastMessage.text;
+  return lastMessage.isOwn ? i18n.t('chat:preview.own', { text }) : text;
+}
+
+export function formatMessageDay(instant) {
+  const date = getTurkeyDate(instant);
+  const today = getTurkeyDate();
+  if (date === today) {
+    return i18n.t('chat:today');
+  }
+  return addDays(date, 1) === today ? i18n.t('chat:yesterday') : formatDate(date, 'D MMMM YYYY');
+}
+
+export function formatRemainingTime(remainingSeconds) {
+  const minutes = Math.max(1, Math.round(remainingSeconds / 60));
+  return minutes <= 60
+    ? i18n.t('chat:location.endsInMinutes', { minutes })
+    : i18n.t('chat:location.endsInHours', {
+        hours: Math.floor(minutes / 60),
+        minutes: minutes % 60,
+      });
+}
+
+export function formatPositionAge(share) {
+  return i18n.t('chat:location.updated', { time: formatTimeAgo(share.updatedAt) });
+}
