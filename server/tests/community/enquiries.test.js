@@ -77,7 +77,7 @@ describe('enquiries', () => {
     [31, 404],
   ])('answers an ad that is %i days old with %i', async (dayCount, expectedStatus) => {
     const { anna, deniz } = await createMemberPair();
-    const ad = await createActiveAd(deniz);
+    const ad = { id: await createActiveAd(deniz) };
 
     advanceTime(dayCount, 'day');
 
