@@ -3,7 +3,7 @@ import { db } from '../../server/src/db.js';
 import { serializeAccount } from '../../server/src/serializers/userSerializer.js';
 
 function storeOnce(entries) {
-  if (!localStorage.getItem('apiUrl')) {
+  if (window === window.top && !localStorage.getItem('apiUrl')) {
     Object.entries(entries).forEach(([key, value]) => localStorage.setItem(key, value));
   }
 }

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MiniPlayer, useIsMiniPlayerVisible } from '../components/channels/MiniPlayer';
+import { LocationSharingBar } from '../components/chat/LocationSharingBar';
 import { Column } from '../components/ui';
+import { useIsSharingLocation } from '../hooks/chat/useLocationShares';
 import { ActivityBarsHeightContext } from '../hooks/useBottomInset';
 import { useColors } from '../theme';
 
@@ -11,7 +13,8 @@ export function ActivityBars({ children }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
-  const hasBar = useIsMiniPlayerVisible();
+  const isSharingLocation = useIsSharingLocation();
+  const hasBar = useIsMiniPlayerVisible() || isSharingLocation;
 
   return (
     <>
@@ -25,6 +28,7 @@ export function ActivityBars({ children }) {
           style={{ paddingBottom: insets.bottom, backgroundColor: colors.surface }}
           onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
         >
+          <LocationSharingBar />
           <MiniPlayer />
         </View>
       )}

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ModalHost } from '../components/ui/ModalHost';
 import { useAccountSync } from '../hooks/account/useAccountSync';
 import { useReminderScheduling } from '../hooks/bills/useReminderScheduling';
+import { useChatSync } from '../hooks/chat/useChatSync';
 import { usePushNotifications } from '../hooks/notifications/usePushNotifications';
 import { useColors, useIsDarkMode } from '../theme';
 import { AccessGate } from './AccessGate';
@@ -15,6 +16,7 @@ const Stack = createNativeStackNavigator();
 
 function RootStack() {
   useAccountSync();
+  useChatSync();
   usePushNotifications();
   useReminderScheduling();
 
