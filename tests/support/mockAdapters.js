@@ -29,10 +29,12 @@ export function createMockAdapters({ token }) {
     notifications: {
       requestPermission: jest.fn(async () => true),
       showMessage: jest.fn(),
+      replaceSchedule: jest.fn(async () => {}),
       onOpen: jest.fn(),
       clearAll: jest.fn(),
     },
     secureStore: { getItem: jest.fn(async () => token), setItem: jest.fn(), removeItem: jest.fn() },
+    radio: { playStream: jest.fn(() => jest.fn()) },
     pushService: null,
     createFilePart: async (file) => file,
     openSettings: jest.fn(),
