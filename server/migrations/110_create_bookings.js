@@ -18,6 +18,11 @@ export async function up(knex) {
     table.tinyint('capacity').notNullable();
     table.smallint('quantity').notNullable();
     table.integer('price_kurus').unsigned().notNullable();
+    // Copies of the listing's columns, so that one index lists a city's offers in price order.
+    table.string('category', 20).notNullable();
+    table.string('city', 20).notNullable();
+    table.index(['category', 'city', 'price_kurus', 'listing_id', 'capacity'], 'by_price');
+    table.index(['listing_id', 'price_kurus', 'id', 'capacity'], 'by_listing');
   });
   await knex.schema.createTable('blocked_dates', (table) => {
     addReference(table, 'offer_id', 'offers');
@@ -58,13 +63,9 @@ export async function up(knex) {
     addReference(table, 'booking_id', 'bookings');
     table.primary(['offer_id', 'date', 'booking_id']);
   });
-  await knex.schema.alterTable('listings', (table) => {
-    table.index(['status', 'category', 'city', 'min_price_kurus'], 'by_price');
-  });
 }
 
 export async function down(knex) {
-  await knex.schema.alterTable('listings', (table) => table.dropIndex([], 'by_price'));
   for (const tableName of ['booked_dates', 'bookings', 'blocked_dates', 'offers']) {
     await knex.schema.dropTable(tableName);
   }

@@ -1,70 +1,98 @@
+import { omit } from 'lodash-es';
 import { createPage, decodeNumericCursor, fetchPage, filterAfterCursor } from '../utils/paging.js';
-import { selectListings } from './listingFilters.js';
+import { applyListingFilters, selectListings } from './listingFilters.js';
 import { LISTING_SUMMARY_COLUMNS } from './listingModel.js';
-import { hasOfferFilters, selectLowestPrice } from './offerFilters.js';
+import {
+  filterOffersByFit,
+  hasOfferFilters,
+  OFFER_FILTERS,
+  selectLowestPrice,
+  selectMatchingOffers,
+} from './offerFilters.js';
 
 const RECOMMENDED_ORDER = [
   { column: 'listings.sortKey', order: 'asc' },
   { column: 'listings.id', order: 'asc' },
 ];
-
 const PRICE_ORDER = [
-  { column: 'priceKey', order: 'asc' },
-  { column: 'id', order: 'asc' },
+  { column: 'cheapest.priceKurus', order: 'asc' },
+  { column: 'cheapest.listingId', order: 'asc' },
 ];
-// The `priceKey` of a listing without offers, which sorts after every price.
-const NO_PRICE_KEY = Number.MAX_SAFE_INTEGER;
 
-function chooseIndex(filters) {
-  const { city, category } = filters;
-  if (category && hasOfferFilters(filters)) {
-    return 'by_price';
-  }
+// The first value of a cursor of the price order names the part of the list that it is in.
+const PRICED_PART = 0;
+const UNPRICED_PART = 1;
+
+function chooseIndex({ city, category }) {
   if (city) {
     return category ? 'by_city_category' : 'by_city';
   }
   return category ? 'by_category' : 'by_sort_key';
 }
 
-export function listRecommendedListings(connection, filters, paging) {
-  const query = selectListings(connection, chooseIndex(filters), filters).select(
+function selectRecommendedListings(connection, filters) {
+  return selectListings(connection, chooseIndex(filters), filters).select(
     ...LISTING_SUMMARY_COLUMNS,
     'listings.sortKey',
   );
+}
+
+export function listRecommendedListings(connection, filters, paging) {
+  const query = selectRecommendedListings(connection, filters);
+  if (hasOfferFilters(filters)) {
+    query.select({ matchingPriceKurus: selectLowestPrice(connection, filters) });
+  }
   return fetchPage(query, paging, RECOMMENDED_ORDER);
 }
 
-function listPricedListings(connection, filters, { after, rowCount }) {
-  const priceKey = hasOfferFilters(filters)
-    ? selectLowestPrice(connection, filters)
-    : 'minPriceKurus';
-  const pricedListings = selectListings(connection, 'by_price', filters)
-    .select(...LISTING_SUMMARY_COLUMNS, { priceKey })
-    .whereNotNull('minPriceKurus');
-  return connection
-    .from(pricedListings.as('priced'))
+/** Reads offers in price order, and keeps each one that is the cheapest match of its listing. */
+function selectPricedListings(connection, filters, after) {
+  const listingFilters = omit(filters, OFFER_FILTERS);
+  const cheapestMatch = selectMatchingOffers(connection, filters)
+    .select('offers.id')
+    .orderBy(['offers.priceKurus', 'offers.id'])
+    .limit(1);
+  const query = connection
+    .fromRaw(
+      'offers AS cheapest FORCE INDEX (by_price) STRAIGHT_JOIN listings ON listings.id = listing_id',
+    )
+    .select(...LISTING_SUMMARY_COLUMNS, { matchingPriceKurus: 'cheapest.priceKurus' })
+    .modify(filterOffersByFit, filters)
+    .modify(applyListingFilters, listingFilters)
+    .where('cheapest.id', cheapestMatch)
     .modify(filterAfterCursor, PRICE_ORDER, after)
-    .orderBy(PRICE_ORDER)
-    .limit(rowCount);
+    .orderBy(PRICE_ORDER);
+  for (const name of ['category', 'city']) {
+    if (filters[name]) {
+      query.where(`cheapest.${name}`, filters[name]);
+    }
+  }
+  return query;
 }
 
-function listUnpricedListings(connection, filters, { afterId, rowCount }) {
-  return selectListings(connection, 'by_price', filters)
-    .select(LISTING_SUMMARY_COLUMNS)
+function selectUnpricedListings(connection, filters, after) {
+  const query = selectRecommendedListings(connection, filters)
     .whereNull('minPriceKurus')
-    .where('listings.id', '>', afterId)
-    .orderBy('listings.id')
-    .limit(rowCount);
+    .orderBy(RECOMMENDED_ORDER);
+  return after ? query.modify(filterAfterCursor, RECOMMENDED_ORDER, after) : query;
 }
 
 /** Lists listings by their cheapest matching offer, followed by the listings without offers. */
 export async function listCheapestListings(connection, filters, { cursor, limit }) {
-  const after = cursor ? decodeNumericCursor(cursor, 2) : [0, 0];
-  const rows = await listPricedListings(connection, filters, { after, rowCount: limit + 1 });
+  const [part, ...after] = cursor ? decodeNumericCursor(cursor, 3) : [PRICED_PART, 0, 0];
+  const rows =
+    part === PRICED_PART
+      ? await selectPricedListings(connection, filters, after).limit(limit + 1)
+      : [];
   if (rows.length <= limit && !hasOfferFilters(filters)) {
-    const afterId = after[0] === NO_PRICE_KEY ? after[1] : 0;
-    const rowCount = limit + 1 - rows.length;
-    rows.push(...(await listUnpricedListings(connection, filters, { afterId, rowCount })));
+    const query = selectUnpricedListings(
+      connection,
+      filters,
+      part === UNPRICED_PART ? after : null,
+    );
+    rows.push(...(await query.limit(limit + 1 - rows.length)));
   }
-  return createPage(rows, limit, (row) => [row.priceKey ?? NO_PRICE_KEY, row.id]);
+  return createPage(rows, limit, ({ id, matchingPriceKurus, sortKey }) =>
+    matchingPriceKurus ? [PRICED_PART, matchingPriceKurus, id] : [UNPRICED_PART, sortKey, id],
+  );
 }

@@ -1,5 +1,8 @@
 import { convertToKurus } from '../utils/money.js';
 
+/** The query parameters of `GET /listings` that apply to a listing's offers. */
+export const OFFER_FILTERS = ['from', 'to', 'guests', 'maxPrice'];
+
 function selectOfferDates(subquery, tableName, { from, to }) {
   return subquery
     .select('date')
@@ -20,25 +23,31 @@ export function filterAvailableOffers(query, dates) {
     );
 }
 
-export function hasOfferFilters({ from, guests, maxPrice }) {
-  return Boolean(from || guests || maxPrice);
+export function hasOfferFilters(filters) {
+  return OFFER_FILTERS.some((name) => filters[name]);
 }
 
-/**
- * Builds a subquery for a query on `listings`: the price of the listing's cheapest offer that
- * matches the filters, or NULL if none does.
- */
-export function selectLowestPrice(connection, { from, to, guests, maxPrice }) {
-  const query = connection
-    .queryBuilder()
-    .from('offers')
-    .min('priceKurus')
-    .whereRaw('offers.listing_id = listings.id');
+/** Knex modifier that keeps the offers with room for `guests` and a price up to `maxPrice`. */
+export function filterOffersByFit(query, { guests, maxPrice }) {
   if (guests) {
     query.where('capacity', '>=', guests);
   }
   if (maxPrice) {
     query.where('priceKurus', '<=', convertToKurus(maxPrice));
   }
-  return from ? query.modify(filterAvailableOffers, { from, to }) : query;
+}
+
+/** Builds a subquery for a query on `listings`: the listing's offers that match `filters`. */
+export function selectMatchingOffers(connection, filters) {
+  const query = connection
+    .queryBuilder()
+    .from('offers')
+    .whereRaw('offers.listing_id = listings.id')
+    .modify(filterOffersByFit, filters);
+  return filters.from ? query.modify(filterAvailableOffers, filters) : query;
+}
+
+/** The price of the cheapest of `selectMatchingOffers`, or NULL if there is none. */
+export function selectLowestPrice(connection, filters) {
+  return selectMatchingOffers(connection, filters).min('offers.priceKurus');
 }

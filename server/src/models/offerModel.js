@@ -13,7 +13,7 @@ export function listAvailableOfferIds(connection, listingId, dates) {
 
 export function listLowestPrices(connection, listingIds, filters) {
   return connection('listings')
-    .select('id', { minPriceKurus: selectLowestPrice(connection, filters) })
+    .select('id', { matchingPriceKurus: selectLowestPrice(connection, filters) })
     .whereIn('id', listingIds);
 }
 
@@ -21,12 +21,17 @@ export function findOffer(connection, { listingId, offerId }) {
   return connection('offers').where({ id: offerId, listingId }).first();
 }
 
-export function insertOffer(connection, offer) {
-  return insertRow(connection, 'offers', offer);
+export function insertOffer(connection, { id: listingId, category, city }, fields) {
+  return insertRow(connection, 'offers', { ...fields, listingId, category, city });
 }
 
 export function updateOffer(connection, offerId, changes) {
   return connection('offers').where({ id: offerId }).update(changes);
+}
+
+/** Updates the copies of the listing's `category` and `city` on its offers. */
+export function copyListingToOffers(connection, { id: listingId, category, city }) {
+  return connection('offers').where({ listingId }).update({ category, city });
 }
 
 export function deleteOffer(connection, offerId) {

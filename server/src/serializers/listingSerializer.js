@@ -20,7 +20,7 @@ function serializeCommonFields(listing, { hours, photoIds }, language) {
     lng: listing.lng,
     hours,
     priceLevel: listing.priceLevel,
-    minPrice: convertToLira(listing.minPriceKurus),
+    minPrice: convertToLira(listing.matchingPriceKurus ?? listing.minPriceKurus),
     isOnDuty: listing.isOnDuty,
     thumbUrl: serializePhoto(photoIds[0])?.thumbUrl ?? null,
     artwork: listing.artwork,

@@ -3,7 +3,7 @@ import { db } from '../db.js';
 import { assertFound, ConflictError, ValidationError } from '../errors.js';
 import { lockListing } from '../models/listingModel.js';
 import * as revisionModel from '../models/listingRevisionModel.js';
-import { listOffers } from '../models/offerModel.js';
+import { copyListingToOffers, listOffers } from '../models/offerModel.js';
 import { hasRequestHistory } from '../models/ownedListingModel.js';
 import { isPublished, normalizeListingDetails } from '../utils/listingDetails.js';
 import { createListing, deleteListing, updateListing } from './listingService.js';
@@ -62,6 +62,7 @@ export function reviseListing({ listingId, input }) {
       ...changes,
       editedAt: new Date(),
     });
+    await copyListingToOffers(transaction, listing);
     await replaceMedia(transaction, {
       userId: listing.ownerId,
       previousIds: listHeldPhotoIds(previous, previousRevision),

@@ -14,16 +14,30 @@ import { addSpellingCorrections, planSearch } from './searchPlanService.js';
 
 const MAX_MARKER_COUNT = 100;
 
-function fetchListings({ sort, ...filters }, paging) {
-  if (sort === 'nearest') {
-    return listNearestListings(db, filters, paging);
+/** Adds `matchingPriceKurus` to a page whose query did not select it. */
+async function addMatchingPrices(page, filters) {
+  if (!hasOfferFilters(filters)) {
+    return page;
   }
+  const prices = await listLowestPrices(
+    db,
+    page.items.map(({ id }) => id),
+    filters,
+  );
+  return mapPage(page, (row) => ({ ...row, ...prices.find(({ id }) => id === row.id) }));
+}
+
+async function fetchListings({ sort, ...filters }, paging) {
   if (sort === 'price') {
     return listCheapestListings(db, filters, paging);
   }
-  return filters.search
-    ? searchListings(db, filters, paging)
-    : listRecommendedListings(db, filters, paging);
+  if (sort === 'nearest') {
+    return addMatchingPrices(await listNearestListings(db, filters, paging), filters);
+  }
+  if (filters.search) {
+    return addMatchingPrices(await searchListings(db, filters, paging), filters);
+  }
+  return listRecommendedListings(db, filters, paging);
 }
 
 function assertOrigin({ sort, lat, lng }) {
@@ -32,8 +46,10 @@ function assertOrigin({ sort, lat, lng }) {
   }
 }
 
-/** A query that matches nothing is retried with one typo allowed per word. */
-async function fetchMatchingListings({ q, cursor, limit, ...filters }) {
+/** Lists approved listings. A query that matches nothing is retried with one typo allowed per word. */
+export async function listListings({ q, cursor, limit, ...filters }) {
+  assertOrigin(filters);
+  assertSearchDates(filters);
   const paging = { cursor, limit };
   if (!q?.trim()) {
     return fetchListings(filters, paging);
@@ -45,22 +61,6 @@ async function fetchMatchingListings({ q, cursor, limit, ...filters }) {
   }
   const correctedSearch = await addSpellingCorrections(search);
   return correctedSearch ? fetchListings({ ...filters, search: correctedSearch }, paging) : page;
-}
-
-/** Lists approved listings. With offer filters, `minPriceKurus` is that of the matching offers. */
-export async function listListings(parameters) {
-  assertOrigin(parameters);
-  assertSearchDates(parameters);
-  const page = await fetchMatchingListings(parameters);
-  if (!hasOfferFilters(parameters)) {
-    return page;
-  }
-  const prices = await listLowestPrices(
-    db,
-    page.items.map(({ id }) => id),
-    parameters,
-  );
-  return mapPage(page, (row) => ({ ...row, ...prices.find(({ id }) => id === row.id) }));
 }
 
 /** Returns a listing if it is approved, or if `viewer` is its owner or a moderator. */

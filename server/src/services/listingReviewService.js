@@ -4,6 +4,7 @@ import { ConflictError } from '../errors.js';
 import { lockListing } from '../models/listingModel.js';
 import * as revisionModel from '../models/listingRevisionModel.js';
 import { logModerationAction } from '../models/moderationLogModel.js';
+import { copyListingToOffers } from '../models/offerModel.js';
 import { findUser, updateUser } from '../models/userModel.js';
 import { emitResourceChange } from '../realtime/emitter.js';
 import { isPublished } from '../utils/listingDetails.js';
@@ -63,6 +64,7 @@ export function approveRevision({ revisionId, moderatorId }) {
       status: listing.status === 'hidden' ? 'hidden' : 'approved',
       rejectReason: null,
     });
+    await copyListingToOffers(transaction, approvedListing);
     await revisionModel.deleteRevision(transaction, listing.id);
     await releaseMedia(
       transaction,

@@ -32,7 +32,7 @@ function convertToOfferFields({ price, photoId = null, ...fields }) {
   return { ...fields, photoId, priceKurus: convertToKurus(price) };
 }
 
-async function refreshMinPrice(transaction, listingId) {
+export async function refreshMinPrice(transaction, listingId) {
   const [cheapestOffer] = await offerModel.listOffers(transaction, listingId);
   await updateListing(transaction, listingId, { minPriceKurus: cheapestOffer?.priceKurus ?? null });
 }
@@ -52,10 +52,7 @@ export function createOffer({ userId, listingId, input }) {
       throw new ConflictError('tooManyOffers', { params: { limit: MAX_OFFER_COUNT } });
     }
     await attachMedia(transaction, { userId, mediaIds: [input.photoId] });
-    const offerId = await offerModel.insertOffer(transaction, {
-      ...convertToOfferFields(input),
-      listingId,
-    });
+    const offerId = await offerModel.insertOffer(transaction, listing, convertToOfferFields(input));
     await refreshMinPrice(transaction, listingId);
     return offerId;
   });

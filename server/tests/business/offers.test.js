@@ -1,3 +1,4 @@
+import { range } from 'lodash-es';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { guestApi } from '../support/api.js';
 import {
@@ -169,6 +170,19 @@ describe('hotel search', () => {
       hotel.name,
       'Martı Hostel',
     ]);
+  });
+
+  it('lists a hotel once if two of its offers have the same price', async () => {
+    await createOffer(hotel);
+
+    expect(await listListingNames({ sort: 'price', q: 'erguvan' })).toEqual([hotel.name]);
+  });
+
+  it('combines the price order with Open now', async () => {
+    const hours = range(7).map((day) => ({ day, open: '00:00', close: '00:00' }));
+    await createHotel(owner, { name: 'Martı Hostel', hours });
+
+    expect(await listListingNames({ sort: 'price', openNow: true })).toEqual(['Martı Hostel']);
   });
 
   it('refuses a check-in without a check-out', async () => {

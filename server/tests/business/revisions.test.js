@@ -193,6 +193,14 @@ describe('an edit of an approved listing', () => {
     expect(await db('media').pluck('id')).toEqual([newPhoto.id]);
   });
 
+  it('moves a hotel’s offers to its new city', async () => {
+    await reviseListing(await createHotel(owner), { category: 'hotel', city: 'izmir' });
+
+    await approvePendingRevision();
+
+    expect(await listListingNames({ city: 'izmir', sort: 'price' })).toHaveLength(1);
+  });
+
   it('cannot change the category', async () => {
     const response = await reviseListing(await publishListing(), { category: 'shop' });
 

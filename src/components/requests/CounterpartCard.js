@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useEnquiry } from '../../hooks/chat/useEnquiry';
 import { callPhone, openExternalUrl } from '../../services/externalApps';
 import { useMember } from '../../stores/sessionStore';
 import { formatPhone } from '../../utils/format';
+import { getLocalityName } from '../../utils/listingText';
 import { ListingRow } from '../catalog/ListingRow';
 import { Card, Column, IconButton, Row } from '../ui';
 import { RequesterRow } from './RequesterRow';
@@ -48,19 +50,29 @@ function MemberCard({ request: { member, memberContact } }) {
 }
 
 function BusinessCard({ request: { listing, listingPhone } }) {
+  const { t } = useTranslation('chat');
   const navigation = useNavigation();
+  const { openEnquiry, isDisabled } = useEnquiry({ kind: 'listing', subjectId: listing.id });
   return (
     <Card isPadded={false}>
       <Row style={styles.business}>
         <Column fill>
           <ListingRow
             listing={listing}
-            subtitle={listingPhone && formatPhone(listingPhone)}
+            subtitle={getLocalityName(listing)}
             trailing={null}
             style={styles.listing}
             onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
           />
         </Column>
+        <IconButton
+          variant="tint"
+          icon="chatbubble"
+          size={20}
+          label={t('messageAction')}
+          disabled={isDisabled}
+          onPress={openEnquiry}
+        />
         <CallButton phone={listingPhone} />
       </Row>
     </Card>

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AdCard, AdGridSkeleton } from '../../components/ads/AdCard';
+import { NewAdButton } from '../../components/ads/NewAdButton';
+import { CityButton } from '../../components/catalog/CityButton';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  EmptyState,
+  PagedList,
+  Screen,
+  SearchField,
+} from '../../components/ui';
+import { AD_CATEGORIES } from '../../constants/ads';
+import { useAds } from '../../hooks/ads/useAds';
+import { useArea } from '../../hooks/catalog/useArea';
+import { useSearchText } from '../../hooks/useSearchText';
+import { getCityName } from '../../utils/listingText';
+
+export function AdsScreen() {
+  const { t } = useTranslation('ads');
+  const { city } = useArea();
+  const { text, setText, q } = useSearchText();
+  const [category, setCategory] = useState();
+  const hasFilters = Boolean(q || category);
+
+  function clearFilters() {
+    setCategory(undefined);
+    setText('');
+  }
+
+  const emptyState = (
+    <EmptyState
+      title={t('common:nothingFound')}
+      message={t(hasFilters ? 'catalog:list.emptyFiltered' : 'empty', { area: getCityName(city) })}
+    >
+      {hasFilters && <Button label={t('common:clearFilters')} onPress={clearFilters} />}
+    </EmptyState>
+  );
+  return (
+    <Screen
+      title={t('title')}
+      actions={<CityButton />}
+      headerContent={<SearchField placeholder={t('search')} value={text} onChangeText={setText} />}
+    >
+      <ChipRow>
+        <Chip
+          label={t('common:all')}
+          isSelected={!category}
+          onPress={() => setCategory(undefined)}
+        />
+        {Object.keys(AD_CATEGORIES).map((value) => (
+          <Chip
+            key={value}
+            label={t(`categories.${value}`)}
+            isSelected={value === category}
+            onPress={() => setCategory(value)}
+          />
+        ))}
+      </ChipRow>
+      <PagedList
+        query={useAds({ city, category, q })}
+        numColumns={2}
+        skeleton={<AdGridSkeleton />}
+        renderItem={(ad) => <AdCard ad={ad} />}
+        empty={emptyState}
+      />
+      <NewAdButton />
+    </Screen>
+  );
+}
