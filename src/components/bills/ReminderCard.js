@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { UTILITIES } from '../../constants/utilities';
-import { useDeleteReminder } from '../../hooks/bills/useBills';
+import { useDeleteReminder, useProviders } from '../../hooks/bills/useBills';
+import { useArea } from '../../hooks/catalog/useArea';
 import { useDeleteAction } from '../../hooks/useDeleteAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useOpenWebPage } from '../../hooks/useOpenWebPage';
 import { showActions } from '../../modals/ActionsModal';
 import { copyText } from '../../services/externalApps';
 import { createThemedStyles } from '../../theme';
 import { formatDueIn, getDueStatus, getReminderTitle } from '../../utils/billSchedule';
-import { Badge, Card, Column, Icon, IconButton, Row, Text } from '../ui';
+import { Badge, Button, Card, Column, Icon, IconButton, Row, Text } from '../ui';
 
 export function ReminderCard({ reminder }) {
   const { t } = useTranslation('bills');
@@ -18,6 +20,9 @@ export function ReminderCard({ reminder }) {
   const deleteMutation = useDeleteReminder();
   const { dayCount, isSoon } = getDueStatus(reminder);
   const title = getReminderTitle(reminder);
+  const openWebPage = useOpenWebPage();
+  const { data: providers } = useProviders(useArea().city);
+  const provider = providers?.find(({ name }) => name === reminder.providerName);
   const actions = [
     {
       icon: 'create',
@@ -30,6 +35,15 @@ export function ReminderCard({ reminder }) {
       onDelete: () => deleteMutation.mutate(reminder.id),
     }),
   ];
+
+  function copyNumber() {
+    copyText(reminder.subscriberNo.replaceAll(' ', ''));
+  }
+
+  function startPayment() {
+    copyNumber();
+    openWebPage(provider.url);
+  }
 
   return (
     <Card style={styles.card}>
@@ -62,7 +76,7 @@ export function ReminderCard({ reminder }) {
             color="onSelected"
             label={t('copyNumber')}
             style={styles.iconButton}
-            onPress={() => copyText(reminder.subscriberNo.replaceAll(' ', ''))}
+            onPress={copyNumber}
           />
         </Row>
       </Column>
@@ -72,6 +86,9 @@ export function ReminderCard({ reminder }) {
         </Text>
         <Badge tone={isSoon ? 'warning' : 'primary'} label={formatDueIn(dayCount)} />
       </Row>
+      {provider && isSoon && (
+        <Button isCompact variant="surface" label={t('copyAndPay')} onPress={startPayment} />
+      )}
     </Card>
   );
 }

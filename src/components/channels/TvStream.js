@@ -36,6 +36,7 @@ export function TvStream({ channel, onFailure }) {
     <View style={styles.frame}>
       <VideoView
         player={player}
+        nativeControls={isReady}
         style={styles.video}
         fullscreenOptions={{ enable: true, orientation: 'landscape' }}
       />

@@ -6,18 +6,23 @@ import { ListingCard } from '../catalog/ListingCard';
 import { Button, InlineQueryView, Notice, Section, SkeletonList } from '../ui';
 
 const LISTING_COUNT = 2;
+const CANDIDATE_COUNT = 40;
+const NON_EMERGENCY_SUBCATEGORIES = ['clinic', 'dentist'];
 
 function CareListings({ category, position }) {
   const { t } = useTranslation('tools');
   const { city } = useArea();
   const scope = position ? { sort: 'nearest', lat: position.lat, lng: position.lng } : { city };
-  const query = useListings({ ...scope, category, limit: LISTING_COUNT });
+  const query = useListings({ ...scope, category, limit: CANDIDATE_COUNT });
+  const listings = query.data?.filter(
+    ({ subcategory }) => !NON_EMERGENCY_SUBCATEGORIES.includes(subcategory),
+  );
   return (
     <InlineQueryView
       query={query}
       skeleton={<SkeletonList shape="thumbnail" count={1} isPadded={false} />}
     >
-      {(listings) =>
+      {() =>
         listings.length > 0 ? (
           listings
             .slice(0, LISTING_COUNT)

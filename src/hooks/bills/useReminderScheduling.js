@@ -7,37 +7,43 @@ import { useSessionStore } from '../../stores/sessionStore';
 import { listBillNotifications } from '../../utils/billSchedule';
 import { REMINDERS_QUERY } from './useBills';
 
-function fetchAfterSignIn(session, previousSession) {
-  if (session.user && !previousSession.user) {
-    queryClient.prefetchQuery(REMINDERS_QUERY);
+/** A member who signs in on another phone gets their reminders without opening Bills. */
+async function restoreReminders(notifications) {
+  await queryClient.prefetchQuery(REMINDERS_QUERY);
+  const hasReminders = queryClient.getQueryData(REMINDERS_QUERY.queryKey)?.items.length > 0;
+  if (hasReminders && (await notifications.requestPermission())) {
+    await queryClient.prefetchQuery(REMINDERS_QUERY);
   }
-}
-
-async function scheduleReminders({ notifications, reminders }) {
-  const isAllowed = reminders.length > 0 && (await notifications.requestPermission());
-  await notifications.replaceSchedule(isAllowed ? listBillNotifications(reminders) : []);
 }
 
 /**
  * Keeps the device's scheduled notifications equal to the member's bill reminders. A launch
- * extends the schedule from the offline cache and makes no request.
+ * extends the schedule from the offline cache and makes no request. Every fetch schedules again,
+ * which picks up a permission that was granted after the previous attempt.
  */
 export function useReminderScheduling() {
   const { notifications } = useDevice();
   const { i18n } = useTranslation();
   const { data: reminders, dataUpdatedAt } = useQuery({ ...REMINDERS_QUERY, enabled: false });
-  const { mutate } = useMutation({
-    mutationFn: scheduleReminders,
+  const { mutate: replaceSchedule } = useMutation({
+    mutationFn: (messages) => notifications.replaceSchedule(messages),
     scope: { id: 'reminderSchedule' },
     meta: { isSilent: true },
   });
 
-  useEffect(() => useSessionStore.subscribe(fetchAfterSignIn), []);
+  useEffect(
+    () =>
+      useSessionStore.subscribe((session, previousSession) => {
+        if (session.user && !previousSession.user) {
+          restoreReminders(notifications);
+        }
+      }),
+    [notifications],
+  );
 
-  // `dataUpdatedAt` reschedules after every fetch, which picks up a permission granted in the settings.
   useEffect(() => {
     if (reminders) {
-      mutate({ notifications, reminders });
+      replaceSchedule(listBillNotifications(reminders));
     }
-  }, [mutate, notifications, reminders, dataUpdatedAt, i18n.language]);
+  }, [replaceSchedule, reminders, dataUpdatedAt, i18n.language]);
 }

@@ -10,6 +10,7 @@ import { useDevice } from '../../contexts/DeviceContext';
 import { useProviders, useReminders, useSaveReminder } from '../../hooks/bills/useBills';
 import { useArea } from '../../hooks/catalog/useArea';
 import { explainPermission } from '../../modals/PermissionModal';
+import { invalidateResource } from '../../services/queryClient';
 import { showSuccessToast } from '../../services/toast';
 
 const NEW_REMINDER = { utility: 'water', providerName: '', subscriberNo: '', dueDay: '' };
@@ -53,6 +54,8 @@ function ReminderForm({ reminder = NEW_REMINDER }) {
   async function handleSuccess() {
     navigation.goBack();
     if (await notifications.requestPermission()) {
+      // The refetch schedules the notifications, now that they are allowed.
+      invalidateResource('billReminders');
       showSuccessToast(t('form.saved'));
     } else {
       explainPermission({

@@ -22,6 +22,10 @@ function formatResultCount({ data, hasNextPage }) {
   return data?.length > 0 && `${data.length}${hasNextPage ? '+' : ''}`;
 }
 
+function mayHaveResults({ data, isLoading }) {
+  return isLoading || data?.length > 0;
+}
+
 export function SearchScreen() {
   const { t } = useTranslation('home');
   const { text, setText, q } = useSearchText();
@@ -30,7 +34,7 @@ export function SearchScreen() {
   const [chosenSegment, setChosenSegment] = useState(null);
   // Until the user chooses, the first segment with results is shown, so a question finds its article.
   const segment =
-    chosenSegment ?? SEGMENTS.find((name) => queries[name].data?.length > 0) ?? SEGMENTS[0];
+    chosenSegment ?? SEGMENTS.find((name) => mayHaveResults(queries[name])) ?? SEGMENTS[0];
   const ResultList = RESULT_LISTS[segment];
 
   function rememberSearch() {

@@ -1,16 +1,28 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { createVideoPlayer } from 'expo-video';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import { WebView } from '../../../src/device/WebView';
 import { closeRadio } from '../../../src/services/radioService';
+import { useSessionStore } from '../../../src/stores/sessionStore';
 import { buildAccount } from '../../support/factories';
 import { buildChannel, buildReminder } from '../../support/guideFactories';
 import { buildPage } from '../../support/mockApi';
 import { pressButton, renderApp, typeText } from '../../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-jest.mock('react-native-webview', () => ({ WebView: 'NativeWebView' }));
+jest.mock('react-native-webview', () => {
+  const React = require('react');
+  const NativeWebView = 'NativeWebView';
+  return {
+    WebView({ ref, ...props }) {
+      React.useImperativeHandle(ref, () => ({ goBack: mockGoBack }));
+      return <NativeWebView {...props} />;
+    },
+  };
+});
+
+const mockGoBack = jest.fn();
 
 const PROVIDER = {
   id: '1',
@@ -68,6 +80,25 @@ describe('bills', () => {
     );
   });
 
+  it('opens the provider from a reminder that is due soon', async () => {
+    jest.useFakeTimers({ now: new Date('2027-07-10T09:00:00Z'), advanceTimers: true });
+    await renderBills();
+
+    await pressButton('Copy number and pay');
+
+    expect(await screen.findByRole('heading', { name: 'pay.gas.example' })).toBeOnTheScreen();
+  });
+
+  it('schedules the reminders of a member who signs in', async () => {
+    const { adapters } = await renderApp({
+      responses: { 'GET /bills/reminders': { items: [buildReminder()] } },
+    });
+
+    await act(async () => useSessionStore.setState({ user: buildAccount() }));
+
+    await waitFor(() => expect(adapters.notifications.replaceSchedule).toHaveBeenCalled());
+  });
+
   it('refuses due day 29', async () => {
     await renderBills({ path: '/bills/reminder' });
 
@@ -99,6 +130,16 @@ describe('in-app browser', () => {
     });
 
     expect(screen.getByRole('heading', { name: 'bank.example' })).toBeOnTheScreen();
+  });
+
+  it('goes back in the page’s history on the hardware back button', async () => {
+    const webView = await openProviderPage();
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    fireEvent(webView, 'navigationStateChange', { url: PROVIDER.url, canGoBack: true });
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    expect(handleBackPress()).toBe(true);
+    expect(mockGoBack).toHaveBeenCalled();
   });
 
   it('hands the page to the system browser', async () => {
