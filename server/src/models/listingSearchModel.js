@@ -27,19 +27,25 @@ function selectTermPage(connection, { term, points }, { search, ...filters }, { 
   return query;
 }
 
+function excludePhrases(query, phrases) {
+  for (const phrase of phrases) {
+    query.whereRaw('search_text NOT LIKE ?', [`%| ${phrase} |%`]);
+  }
+}
+
 /** Lists the matches of `filters.search` in the recommended order, with exact names moved up. */
 export async function searchListings(connection, filters, paging) {
-  const { phrase, terms } = filters.search;
+  const { phrases, terms } = filters.search;
   const exactMatches = selectTermPage(
     connection,
-    { term: getPhraseTerm(phrase), points: EXACT_NAME_POINTS },
+    { term: phrases.map(getPhraseTerm), points: EXACT_NAME_POINTS },
     filters,
     paging,
   );
   const otherMatches = terms.map((term) =>
-    selectTermPage(connection, { term, points: 0 }, filters, paging).whereRaw(
-      'search_text NOT LIKE ?',
-      [`%| ${phrase} |%`],
+    selectTermPage(connection, { term, points: 0 }, filters, paging).modify(
+      excludePhrases,
+      phrases,
     ),
   );
   const rows = await connection

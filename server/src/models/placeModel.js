@@ -1,8 +1,13 @@
 import { compact, keyBy, uniqBy } from 'lodash-es';
 import { insertRows } from '../db.js';
 import { normalizeHouseNumber, parseAddress } from '../utils/addressText.js';
-import { POPULAR_CITIES } from '../utils/areas.js';
-import { buildDistanceSql, filterByBounds, getBoundsAround } from '../utils/geo.js';
+import { getCity, POPULAR_CITIES } from '../utils/areas.js';
+import {
+  buildDistanceSql,
+  filterByBounds,
+  getBoundsAround,
+  getDistanceMeters,
+} from '../utils/geo.js';
 import { buildSearchText, getPhraseTerm } from '../utils/searchTerms.js';
 import { tokenizeText } from '../utils/searchText.js';
 import { insertTerms, selectByTerm, selectLeadingItems, selectPrefixMatches } from './termIndex.js';
@@ -34,8 +39,18 @@ function getPlaceKey({ kind, city, district, quarter, name }) {
     .slice(0, 250);
 }
 
+/** Orders places by kind, then popular provinces first, then by distance from the province's centre. */
+function computeSortKey(place) {
+  const rank =
+    KINDS_BY_RANK.indexOf(place.kind) * 2 + (POPULAR_CITIES.includes(place.city) ? 0 : 1);
+  return rank * 1000 + Math.round(getDistanceMeters(getCity(place.city), place) / 1000);
+}
+
 function convertToRow({ kind, name, nameEn, nameRu, city, district, quarter, lat, lng }) {
-  const addresses = compact([name, nameEn, nameRu]).map(parseAddress);
+  // An airport's name also matches without its code in parentheses.
+  const addresses = compact([name, nameEn, nameRu])
+    .flatMap((text) => [text, text.replace(/ \(.*\)$/, '')])
+    .map(parseAddress);
   const contextWords = [
     ...addresses[0].contextWords,
     ...tokenizeText(`${quarter ?? ''} ${district ?? ''}`),
@@ -45,7 +60,7 @@ function convertToRow({ kind, name, nameEn, nameRu, city, district, quarter, lat
   return {
     ...place,
     sourceKey: getPlaceKey(place),
-    sortKey: KINDS_BY_RANK.indexOf(kind) * 2 + (POPULAR_CITIES.includes(city) ? 0 : 1),
+    sortKey: computeSortKey(place),
     searchText: buildSearchText(
       addresses.map((address) => address.nameWords),
       contextWords,

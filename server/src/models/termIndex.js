@@ -48,7 +48,10 @@ export function filterByWords(query, wordGroups) {
   }
 }
 
-/** Selects the items of `term` that match `wordGroups`. The term table's alias is `terms`. */
+/**
+ * Selects the items of `term`, a string or an array, that match `wordGroups`. The term table's
+ * alias is `terms`.
+ */
 export function selectByTerm(connection, index, { term, city, wordGroups = [] }) {
   const source = connection.raw('?? AS terms FORCE INDEX (??) STRAIGHT_JOIN ?? ON id = item_id', [
     index.termTable,
@@ -58,7 +61,8 @@ export function selectByTerm(connection, index, { term, city, wordGroups = [] })
   const signature = computeSignature(wordGroups.filter((group) => group.length === 1).flat());
   const query = connection
     .from(source)
-    .whereRaw('term = ? AND signature & ? = ?', [term, signature, signature])
+    .whereIn('term', [term].flat())
+    .whereRaw('signature & ? = ?', [signature, signature])
     .modify(filterByWords, wordGroups);
   return city ? query.where('terms.city', city) : query;
 }

@@ -8,7 +8,7 @@ import { tokenizeText } from '../utils/searchText.js';
 
 /**
  * @typedef {object} SearchPlan
- * @property {string} phrase The normalized query.
+ * @property {string[]} phrases The normalized names that count as an exact match.
  * @property {string[][]} wordGroups For each query word: the word, then its alternatives.
  * @property {string[]} terms The index terms to read. Together they contain every match.
  */
@@ -55,9 +55,9 @@ export function chooseLeadingGroup(wordGroups) {
   ])[0];
 }
 
-function createPlan(phrase, wordGroups) {
+function createPlan(phrases, wordGroups) {
   const terms = uniq((chooseLeadingGroup(wordGroups) ?? []).map(getWordTerm));
-  return { phrase, wordGroups, terms };
+  return { phrases, wordGroups, terms };
 }
 
 /** @returns {SearchPlan} A plan in which each word also matches the categories that it names. */
@@ -66,21 +66,23 @@ export function planSearch(text) {
   const wordGroups = words
     .slice(0, MAX_WORD_COUNT)
     .map((word) => [word, ...(CATEGORY_TAGS_BY_PREFIX.get(word) ?? [])]);
-  return createPlan(words.join(' '), wordGroups);
+  return createPlan([words.join(' ')], wordGroups);
 }
 
 /** Extends `plan` with the known words one edit away. Returns null if there are none. */
 export async function addSpellingCorrections(plan) {
-  const corrections = await findCorrections(
-    db,
-    plan.wordGroups.map(([word]) => word),
+  const words = plan.wordGroups.map(([word]) => word);
+  const corrections = (await findCorrections(db, words)).map((alternatives) =>
+    alternatives.slice(0, MAX_CORRECTION_COUNT),
   );
-  if (corrections.flat().length === 0) {
+  const phrases = corrections.flatMap((alternatives, index) =>
+    alternatives.map((word) => words.with(index, word).join(' ')),
+  );
+  if (phrases.length === 0) {
     return null;
   }
-  const wordGroups = plan.wordGroups.map((group, index) => [
-    ...group,
-    ...corrections[index].slice(0, MAX_CORRECTION_COUNT),
-  ]);
-  return createPlan(plan.phrase, wordGroups);
+  return createPlan(
+    phrases,
+    plan.wordGroups.map((group, index) => [...group, ...corrections[index]]),
+  );
 }

@@ -66,7 +66,11 @@ export function isSamePlace(first, second) {
   const isSameSource = Boolean(first.attribution) && first.attribution === second.attribution;
   const maxMeters =
     isLargeSite && (!isSameSource || first.prominence > 0) ? LARGE_SITE_METERS : SMALL_SITE_METERS;
-  if (first.category !== second.category || getDistanceMeters(first, second) > maxMeters) {
+  // A source may list a landmark of any category, such as a bazaar, as a sight.
+  const hasSameCategory =
+    first.category === second.category ||
+    (first.prominence > 0 && second.category === 'entertainment');
+  if (!hasSameCategory || getDistanceMeters(first, second) > maxMeters) {
     return false;
   }
   const hasSameType =

@@ -1,6 +1,7 @@
 import { range, uniq } from 'lodash-es';
 
-const CORRECTABLE_WORD_PATTERN = /^[a-zа-я]{3,24}$/;
+// Latin, Cyrillic and Arabic letters.
+const CORRECTABLE_WORD_PATTERN = /^[a-zа-я\u0620-\u064A]{3,24}$/;
 
 /** Returns `word` and its forms with one letter deleted. Numbers and short words have none. */
 export function listDeletionVariants(word) {

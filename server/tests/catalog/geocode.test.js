@@ -75,6 +75,15 @@ describe('GET /geocode', () => {
     expect((await getFirstResult('defne', 'sinop')).text).toBe('Defne Sokağı, Sinop');
   });
 
+  it('ranks the most central of equally named streets first', async () => {
+    await createStreets(
+      { name: 'Defne Sokağı', district: 'Çeşme', lng: 26.3 },
+      { name: 'Defne Sokağı' },
+    );
+
+    expect((await getFirstResult('defne')).district).toBe('Konak');
+  });
+
   it('includes listings', async () => {
     await createListing({ name: 'Galata Kulesi', nameEn: 'Galata Tower', district: 'Beyoğlu' });
 

@@ -98,6 +98,12 @@ describe('listing search', () => {
     },
   );
 
+  it('ranks the name that one correction spells exactly first', async () => {
+    await createNamedListings('Papatya Fırını', 'Papatya');
+
+    expect(await listListingNames({ q: 'paptaya' })).toEqual(['Papatya', 'Papatya Fırını']);
+  });
+
   it('returns each match once across pages', async () => {
     const names = ['Eczane', 'Merkez Eczanesi', 'Lale'];
     const listings = await createListings(

@@ -176,6 +176,14 @@ describe('duplicates', () => {
     expect(await listStoredListings()).toHaveLength(1);
   });
 
+  it('merges a sight into a landmark bazaar', async () => {
+    await createLandmark({ name: 'Kapalıçarşı', category: 'shop', subcategory: 'bazaar' });
+
+    await importFeatures(buildFeature({ tourism: 'attraction', name: 'Kapalı Çarşı' }));
+
+    expect(await listStoredListings()).toMatchObject([{ category: 'shop' }]);
+  });
+
   it('keeps a museum apart from a mosque of the same name', async () => {
     await createLandmark({ name: 'Fatih Camii' });
 
