@@ -113,6 +113,7 @@ test('cards, a failed message and a closed thread', async ({ page, openApp, capt
   await getButton(page, t('chat:send')).click();
   await captureScreen('chat-failed');
   await removeFriend(friend, user.id);
+  await page.reload();
   await getText(page, t('chat:closed')).waitFor();
   await captureScreen('chat-closed');
 });

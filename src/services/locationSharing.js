@@ -36,13 +36,19 @@ export function removeExpiredShares() {
   removeShares((share) => share.deadline <= Date.now());
 }
 
-async function sendPositionToShare(shareId, position) {
+/** Removes a share that the server has ended. */
+export function handleShareEnded(share) {
+  removeShares(({ id }) => id === share.id);
+  evictLocationShare(share);
+}
+
+async function sendPositionToShare(share, position) {
   try {
-    await updateSharedPosition(shareId, position);
+    await updateSharedPosition(share.id, position);
   } catch (error) {
     // After any other failure, the next position replaces this one.
     if (error.status === 409) {
-      removeShares((share) => share.id === shareId);
+      handleShareEnded(share);
     }
   }
 }
@@ -59,7 +65,7 @@ export async function sendPosition(position) {
         dueShares.includes(share) ? { ...share, lastSentAt: now } : share,
       ),
     });
-    await Promise.all(dueShares.map((share) => sendPositionToShare(share.id, position)));
+    await Promise.all(dueShares.map((share) => sendPositionToShare(share, position)));
   }
 }
 

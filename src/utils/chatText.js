@@ -21,12 +21,14 @@ export function formatMessageDay(instant) {
 
 export function formatRemainingTime(remainingSeconds) {
   const minutes = Math.max(1, Math.round(remainingSeconds / 60));
-  return minutes <= 60
-    ? i18n.t('chat:location.endsInMinutes', { minutes })
-    : i18n.t('chat:location.endsInHours', {
-        hours: Math.floor(minutes / 60),
-        minutes: minutes % 60,
-      });
+  if (minutes < 60) {
+    return i18n.t('chat:location.endsInMinutes', { minutes });
+  }
+  const duration = { hours: Math.floor(minutes / 60), minutes: minutes % 60 };
+  return i18n.t(
+    duration.minutes === 0 ? 'chat:location.endsInWholeHours' : 'chat:location.endsInHours',
+    duration,
+  );
 }
 
 export function formatPositionAge(share) {

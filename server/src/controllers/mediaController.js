@@ -1,18 +1,16 @@
 import fs from 'node:fs/promises';
-import { assertUploadSize } from '../middleware/upload.js';
+import { findSizeError, isVideoUpload } from '../middleware/upload.js';
 import { serializeMedia } from '../serializers/mediaSerializer.js';
 import { storePhoto } from '../services/photoService.js';
 import { storeVideo } from '../services/videoService.js';
 
-const MAX_PHOTO_MEGABYTES = 25;
-
-/** The declared type only selects the decoder, which then checks the file's content. */
 async function storeUpload(userId, file) {
-  if (file.mimetype.startsWith('video/')) {
-    return storeVideo({ userId, input: file.path });
+  const sizeError = findSizeError(file, file.size);
+  if (sizeError) {
+    throw sizeError;
   }
-  assertUploadSize(file, MAX_PHOTO_MEGABYTES);
-  return storePhoto({ userId, input: file.path });
+  const upload = { userId, input: file.path };
+  return isVideoUpload(file) ? storeVideo(upload) : storePhoto(upload);
 }
 
 export async function uploadMedia({ user, file }, response) {

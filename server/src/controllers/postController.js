@@ -57,6 +57,6 @@ export async function createComment({ user, params, body }, response) {
 }
 
 export async function deleteComment({ user, params }, response) {
-  await postService.deleteComment(user.id, params.id);
+  await postService.deleteCommentAsMember(user.id, params.id);
   response.status(204).end();
 }

@@ -3,29 +3,47 @@ import multer from 'multer';
 import { ApiError, InvalidParameterError } from '../errors.js';
 import { VIDEO_UPLOAD_LIMITS } from '../services/videoService.js';
 
+const MAX_PHOTO_MEGABYTES = 25;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
-
-const parseMultipart = multer({
-  dest: os.tmpdir(),
-  limits: { fileSize: VIDEO_UPLOAD_LIMITS.maxMegabytes * BYTES_PER_MEGABYTE, files: 1, fields: 0 },
-}).single('file');
+const MAX_UPLOAD_BYTES = VIDEO_UPLOAD_LIMITS.maxMegabytes * BYTES_PER_MEGABYTE;
+const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
 function createSizeError(megabytes) {
   return new ApiError(413, 'fileTooLarge', { params: { megabytes } });
 }
 
-export function assertUploadSize(file, maxMegabytes) {
-  if (file.size > maxMegabytes * BYTES_PER_MEGABYTE) {
-    throw createSizeError(maxMegabytes);
-  }
+/** The declared type only selects the size limit and the decoder, which checks the content. */
+export function isVideoUpload(file) {
+  return file.mimetype.startsWith('video/');
 }
+
+/** Returns the refusal for a `file` of `byteCount` bytes, or null if its type allows that size. */
+export function findSizeError(file, byteCount) {
+  const megabytes = isVideoUpload(file) ? VIDEO_UPLOAD_LIMITS.maxMegabytes : MAX_PHOTO_MEGABYTES;
+  return byteCount > megabytes * BYTES_PER_MEGABYTE ? createSizeError(megabytes) : null;
+}
+
+/** Returns NaN for a chunked request, which has no Content-Length. */
+function estimateFileSize(request) {
+  return request.headers['content-length'] - MULTIPART_OVERHEAD_BYTES;
+}
+
+const parseMultipart = multer({
+  dest: os.tmpdir(),
+  limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 0 },
+  // multer stores nothing of a refused file, but reads the request to its end before it fails.
+  fileFilter: (request, file, done) => done(findSizeError(file, estimateFileSize(request)), true),
+}).single('file');
 
 /** Streams the multipart field `file` to a temporary file, which the controller deletes. */
 export function receiveUpload(request, response, next) {
+  if (estimateFileSize(request) > MAX_UPLOAD_BYTES) {
+    throw createSizeError(VIDEO_UPLOAD_LIMITS.maxMegabytes);
+  }
   parseMultipart(request, response, (error) => {
     if (error?.code === 'LIMIT_FILE_SIZE') {
       next(createSizeError(VIDEO_UPLOAD_LIMITS.maxMegabytes));
-    } else if (error?.syscall) {
+    } else if (error instanceof ApiError || error?.syscall) {
       next(error);
     } else if (error || !request.file) {
       next(new InvalidParameterError('file'));

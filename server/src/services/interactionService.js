@@ -1,5 +1,6 @@
 import { NotFoundError } from '../errors.js';
 import { isBlockedBetween } from '../models/blockFilter.js';
+import { deleteNotifications, hasNotification } from '../models/interactionModel.js';
 import { lockUserPair } from '../models/memberModel.js';
 import { emitResourceChange } from '../realtime/emitter.js';
 import { enqueueNotification } from './notificationService.js';
@@ -33,18 +34,16 @@ export async function notifyOfAction(transaction, { actor, params, ...notificati
 
 /** `notifyOfAction` for an action that can be undone and repeated, such as a like. */
 export async function notifyOfFirstAction(transaction, { actor, userId, type, link }) {
-  if (
-    !(await transaction('notifications')
-      .where({ userId, actorId: actor.id, type, link })
-      .first('id'))
-  ) {
+  if (!(await hasNotification(transaction, { userId, actorId: actor.id, type, link }))) {
     await notifyOfAction(transaction, { actor, userId, type, link });
   }
 }
 
 /** Deletes the notifications of `userIds` that open `link`. */
 export async function deleteLinkedNotifications(transaction, userIds, link) {
-  await transaction('notifications').whereIn('userId', userIds).where({ link }).delete();
+  for (const userId of userIds) {
+    await deleteNotifications(transaction, { userId, link });
+  }
 }
 
 export function emitResourceChanges(transaction, userIds, resources) {

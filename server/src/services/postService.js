@@ -2,10 +2,10 @@ import { pick, truncate } from 'lodash-es';
 import { db } from '../db.js';
 import { assertFound, NotFoundError, ValidationError } from '../errors.js';
 import * as commentModel from '../models/commentModel.js';
+import { deleteNotifications } from '../models/interactionModel.js';
 import * as postModel from '../models/postModel.js';
 import { lockUser } from '../models/userModel.js';
 import {
-  deleteLinkedNotifications,
   emitResourceChanges,
   lockInteraction,
   notifyOfAction,
@@ -51,7 +51,7 @@ export async function deletePost(transaction, postId) {
   if (post) {
     await postModel.deletePost(transaction, postId);
     await releaseMedia(transaction, postModel.listPostMediaIds(post));
-    await deleteLinkedNotifications(transaction, [post.userId], getPostLink(postId));
+    await deleteNotifications(transaction, { userId: post.userId, link: getPostLink(postId) });
     emitResourceChanges(transaction, [post.userId], ['posts', 'notifications']);
   }
 }
@@ -102,14 +102,24 @@ export function createComment(user, { postId, text }) {
   });
 }
 
+/** Deletes a comment, and its author's comment notifications for the post, which quote it. */
+export async function deleteComment(transaction, comment) {
+  await commentModel.deleteComment(transaction, comment);
+  await deleteNotifications(transaction, {
+    actorId: comment.userId,
+    type: 'postCommented',
+    link: getPostLink(comment.postId),
+  });
+}
+
 /** @throws {NotFoundError} Unless `userId` wrote the comment or the post that it is on. */
-export function deleteComment(userId, commentId) {
+export function deleteCommentAsMember(userId, commentId) {
   return db.transaction(async (transaction) => {
     const comment = assertFound(await commentModel.findComment(transaction, commentId));
     const post = assertFound(await postModel.lockPost(transaction, comment.postId));
     if (![comment.userId, post.userId].includes(userId)) {
       throw new NotFoundError();
     }
-    await commentModel.deleteComment(transaction, comment);
+    await deleteComment(transaction, comment);
   });
 }

@@ -190,6 +190,14 @@ describe('comments', () => {
     expect((await getPost(member, post)).commentCount).toBe(0);
   });
 
+  it('deletes the notification that quotes a deleted comment', async () => {
+    const { postAuthor, commentAuthor, comment } = await createCommentedPost();
+
+    await commentAuthor.api.delete(`/comments/${comment.id}`);
+
+    expect(await listNotifications(postAuthor)).toEqual([]);
+  });
+
   it('keeps a comment that another member tries to delete', async () => {
     const { post, comment } = await createCommentedPost();
     const otherMember = await createMember();

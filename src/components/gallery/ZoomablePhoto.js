@@ -29,7 +29,6 @@ export function ZoomablePhoto({ photo, label, size, isZoomed, onZoomChange }) {
   }
 
   const pinch = Gesture.Pinch()
-    .withTestId(`pinch-${photo.id}`)
     .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
     .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));
   const pan = Gesture.Pan()

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { useDevice } from '../../contexts/DeviceContext';
 import i18n from '../../locales/i18n';
-import { cacheLocationShare, cacheMessage, evictLocationShare } from '../../services/chatCache';
+import { cacheLocationShare, cacheMessage } from '../../services/chatCache';
 import {
+  handleShareEnded,
   removeExpiredShares,
   sendPendingStops,
   sendPosition,
@@ -63,7 +64,7 @@ function usePendingStops() {
 export function useChatSync() {
   useRealtimeEvent('message:created', cacheMessage);
   useRealtimeEvent('location:updated', cacheLocationShare);
-  useRealtimeEvent('location:ended', evictLocationShare);
+  useRealtimeEvent('location:ended', handleShareEnded);
   usePositionUpdates();
   usePendingStops();
 }

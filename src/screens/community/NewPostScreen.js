@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CityField } from '../../components/catalog/CityField';
@@ -11,6 +9,7 @@ import { useArea } from '../../hooks/catalog/useArea';
 import { useCreatePost } from '../../hooks/feed/usePosts';
 import { useFormDraft } from '../../hooks/media/useFormDraft';
 import { useUploads } from '../../hooks/media/useUploads';
+import { useClientKey } from '../../hooks/useClientKey';
 import { showSuccessToast } from '../../services/toast';
 
 const AUDIENCE_ICONS = { friends: 'people', everyone: 'earth' };
@@ -20,7 +19,7 @@ export function NewPostScreen({ navigation }) {
   const { city } = useArea();
   const uploads = useUploads();
   // The draft stores the key, so a retry after a restart cannot publish the post twice.
-  const [clientKey] = useState(randomUUID);
+  const clientKey = useClientKey();
   const form = useForm({
     defaultValues: { text: '', media: [], audience: 'friends', city, clientKey },
   });

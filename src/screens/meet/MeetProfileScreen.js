@@ -1,16 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { QueryScreen } from '../../components/business/QueryScreen';
 import { MeetProfileFields } from '../../components/meet/MeetProfileFields';
-import {
-  Card,
-  FormScreen,
-  Screen,
-  SkeletonList,
-  SwitchRow,
-  WriteButton,
-} from '../../components/ui';
-import { needsFallback, QueryFallback } from '../../components/ui/QueryFallback';
+import { Card, FormScreen, SwitchRow, WriteButton } from '../../components/ui';
 import { LIMITS } from '../../constants/limits';
 import { convertToFormFile, useUploads } from '../../hooks/media/useUploads';
 import { useDeleteMeetProfile, useMeetProfile, useSaveMeetProfile } from '../../hooks/meet/useMeet';
@@ -129,14 +122,9 @@ function MeetProfileForm({ profile }) {
 
 export function MeetProfileScreen() {
   const { t } = useTranslation('meet');
-  const query = useMeetProfile();
-
-  if (needsFallback(query)) {
-    return (
-      <Screen title={t('profile.title')}>
-        <QueryFallback query={query} skeleton={<SkeletonList />} />
-      </Screen>
-    );
-  }
-  return <MeetProfileForm profile={query.data} />;
+  return (
+    <QueryScreen query={useMeetProfile()} title={t('profile.title')}>
+      {(profile) => <MeetProfileForm profile={profile} />}
+    </QueryScreen>
+  );
 }

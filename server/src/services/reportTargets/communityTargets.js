@@ -1,6 +1,6 @@
 import { compact } from 'lodash-es';
 import { translateText } from '../../i18n.js';
-import { deleteComment, findComment } from '../../models/commentModel.js';
+import { findComment } from '../../models/commentModel.js';
 import { findConversation } from '../../models/conversationModel.js';
 import { findVisiblePhoto } from '../../models/galleryModel.js';
 import { findProfile } from '../../models/meetModel.js';
@@ -13,7 +13,7 @@ import { deletePhoto } from '../galleryService.js';
 import { releaseMedia } from '../mediaService.js';
 import { deleteProfile } from '../meetProfileService.js';
 import { deleteMessage } from '../messageService.js';
-import { deletePost } from '../postService.js';
+import { deleteComment, deletePost } from '../postService.js';
 
 export const communityTargets = {
   post: {
