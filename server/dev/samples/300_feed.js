@@ -93,8 +93,8 @@ async function createRelationships(transaction) {
   await setFriendship(transaction, await getPair('member', 'sofia'), 'requested');
 
   const blockedUser = await insertUser(transaction, {
-    displayName: 'Best Tours 24',
-    email: getSampleEmail('tours'),
+    displayName: 'Cheap Transfers 24',
+    email: getSampleEmail('transfers'),
   });
   await insertBlock(transaction, {
     blockerId: await findUserId(transaction, 'member'),
