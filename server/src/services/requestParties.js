@@ -1,17 +1,19 @@
 import { compact } from 'lodash-es';
 import { ConflictError, ForbiddenError, NotFoundError } from '../errors.js';
 import { isBlockedBetween } from '../models/blockFilter.js';
+import { findUser } from '../models/userModel.js';
 import { emitResourceChange } from '../realtime/emitter.js';
 import { enqueueNotification } from './notificationService.js';
 
 // A booking and a taxi request each have two parties: the member, and the listing's owner.
 
-/** @throws {ConflictError} If the user owns `listing`, or a block exists between them and its owner. */
+/** @throws {ConflictError} If the listing's owner is the user, is suspended, or has a block with them. */
 export async function assertCanRequest(connection, listing, userId) {
   if (listing.ownerId === userId) {
     throw new ConflictError('ownListingRequest');
   }
-  if (await isBlockedBetween(connection, userId, listing.ownerId)) {
+  const owner = await findUser(connection, listing.ownerId);
+  if (owner.suspendedAt || (await isBlockedBetween(connection, userId, owner.id))) {
     throw new ConflictError('listingNotBookable');
   }
 }

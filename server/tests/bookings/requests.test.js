@@ -154,6 +154,12 @@ describe('booking requests', () => {
     );
   });
 
+  it('refuses a listing whose owner is suspended', async () => {
+    const listing = await createHotel(await createMember({ suspendedAt: new Date() }));
+
+    expect((await postBooking({}, listing)).body.error.code).toBe('listingNotBookable');
+  });
+
   it('refuses a member whom the owner has blocked', async () => {
     await createBlock(owner, member);
 

@@ -74,6 +74,7 @@ export function AdForm({ title, ad, onSaved }) {
       title={title}
       submitLabel={t('business:submitForReview')}
       isDirty={Boolean(ad) && formState.isDirty}
+      isSubmitDisabled={Boolean(ad) && !formState.isDirty}
       isBusy={uploads.isUploading || saveAd.isPending}
       onSubmit={form.handleSubmit(submitAd)}
     >

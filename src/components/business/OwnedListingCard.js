@@ -9,6 +9,8 @@ export function OwnedListingCard({ listing }) {
   const { t } = useTranslation('business');
   const navigation = useNavigation();
   const { details, requestCount } = listing;
+  const hasOlderPublicVersion =
+    listing.isPublished && !listing.isHidden && listing.status !== 'approved';
 
   return (
     <ThumbnailCard
@@ -21,6 +23,7 @@ export function OwnedListingCard({ listing }) {
       </Text>
       <Row wrap gap={6}>
         <StatusBadge namespace="business" status={listing.status} />
+        {hasOlderPublicVersion && <Badge tone="neutral" label={t('stillPublic')} />}
         {requestCount > 0 && (
           <Badge
             tone="warning"

@@ -52,7 +52,7 @@ export function OperatorList({ area, header }) {
 
   return (
     <PagedList
-      query={useTaxiOperators(position ?? area)}
+      query={useTaxiOperators(position ?? area, { isKeptOffline: !position })}
       skeleton={<SkeletonList shape="text" />}
       header={
         <Column gap={12}>

@@ -1,15 +1,17 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import * as taxiApi from '../../api/taxi';
+import { OFFLINE_QUERY } from '../../services/offlineCache';
 import { usePagedQuery } from '../usePagedQuery';
 
 const meta = { invalidates: ['taxi', 'myListings'] };
 
-export function useTaxiOperators({ lat, lng }) {
+export function useTaxiOperators({ lat, lng }, { isKeptOffline = false } = {}) {
   return useQuery({
     queryKey: ['listings', 'taxiOperators', lat, lng],
     queryFn: () => taxiApi.listTaxiOperators({ lat, lng }),
     select: (data) => data.items.map(({ listing, phone }) => ({ ...listing, phone })),
     placeholderData: keepPreviousData,
+    ...(isKeptOffline && OFFLINE_QUERY),
   });
 }
 

@@ -5,7 +5,7 @@ import { PriceField } from '../../components/business/PriceField';
 import { QueryScreen } from '../../components/business/QueryScreen';
 import { StepperRow } from '../../components/business/StepperRow';
 import { PhotoField } from '../../components/media/PhotoField';
-import { FormScreen, FormTextField, Notice, RowGroup, WriteButton } from '../../components/ui';
+import { Card, FormScreen, FormTextField, Notice, WriteButton } from '../../components/ui';
 import { LIMITS } from '../../constants/limits';
 import { useDeleteOffer, useOffers, useSaveOffer } from '../../hooks/business/useOffers';
 import { convertToFormFile, useUploads } from '../../hooks/media/useUploads';
@@ -17,9 +17,14 @@ function createFormValues({ name = '', price = '', capacity = 2, quantity = 1, p
     name,
     price: String(price),
     capacity,
-    quantity,
+    quantity: String(quantity),
     photos: photo ? [convertToFormFile(photo)] : [],
   };
+}
+
+function isValidQuantity(quantity) {
+  const { minimum, maximum } = LIMITS.OfferInput.quantity;
+  return Number.isInteger(quantity) && quantity >= minimum && quantity <= maximum;
 }
 
 function OfferForm({ title, listingId, kind, offer }) {
@@ -36,10 +41,15 @@ function OfferForm({ title, listingId, kind, offer }) {
     onDelete: () => deleteOffer.mutate(offerKey, closeOnSuccess),
   });
 
-  async function submitOffer({ photos, price, ...fields }) {
+  async function submitOffer({ photos, price, quantity, ...fields }) {
     const photoIds = await uploads.uploadFiles(photos);
     if (photoIds) {
-      const input = { ...fields, price: parsePrice(price), photoId: photoIds[0] };
+      const input = {
+        ...fields,
+        price: parsePrice(price),
+        quantity: Number(quantity),
+        photoId: photoIds[0],
+      };
       saveOffer.mutate({ ...offerKey, input }, closeOnSuccess);
     }
   }
@@ -64,7 +74,7 @@ function OfferForm({ title, listingId, kind, offer }) {
         label={t('offers.price', { context: kind })}
         limits={LIMITS.OfferInput.price}
       />
-      <RowGroup>
+      <Card isPadded={false}>
         <StepperRow
           control={control}
           name="capacity"
@@ -72,14 +82,19 @@ function OfferForm({ title, listingId, kind, offer }) {
           subtitle={t('offers.capacityHint')}
           limits={LIMITS.OfferInput.capacity}
         />
-        <StepperRow
-          control={control}
-          name="quantity"
-          title={t('offers.quantity')}
-          subtitle={t('offers.quantityHint')}
-          limits={LIMITS.OfferInput.quantity}
-        />
-      </RowGroup>
+      </Card>
+      <FormTextField
+        control={control}
+        name="quantity"
+        label={t('offers.quantity')}
+        hint={t('offers.quantityHint')}
+        inputMode="numeric"
+        rules={{
+          validate: (text) =>
+            isValidQuantity(Number(text)) ||
+            t('offers.quantityOutOfRange', LIMITS.OfferInput.quantity),
+        }}
+      />
       <PhotoField
         control={control}
         name="photos"

@@ -105,6 +105,7 @@ export function ListingForm({
       submitLabel={canSave ? submitLabel : t('common:continue')}
       isDirty={form.formState.isDirty && !hasPreviousStep}
       isBusy={isBusy}
+      isSubmitDisabled={Boolean(listingId) && !form.formState.isDirty}
       onSubmit={canSave ? form.handleSubmit(submitListing) : createStepOpener(stepIndex + 1)}
     >
       <Text role="heading" variant="heading">
