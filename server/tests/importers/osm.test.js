@@ -147,6 +147,7 @@ describe('duplicates', () => {
       subcategory: 'mosque',
       lat: 41.021,
       lng: 29.019,
+      prominence: 1000,
       ...fields,
     });
   }

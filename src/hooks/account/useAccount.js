@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import * as accountApi from '../../api/account';
 import { useDevice } from '../../contexts/DeviceContext';
+import { sendPendingStops, stopAllShares } from '../../services/locationSharing';
 import { OFFLINE_QUERY } from '../../services/offlineCache';
 import { clearSession, startSession } from '../../services/sessionService';
 import { updateCurrentUser } from '../../stores/sessionStore';
@@ -31,10 +32,16 @@ export function useSignIn() {
   });
 }
 
+async function endServerSession() {
+  stopAllShares();
+  await sendPendingStops();
+  await accountApi.revokeSession();
+}
+
 export function useSignOut() {
   const device = useDevice();
   return useMutation({
-    mutationFn: accountApi.revokeSession,
+    mutationFn: endServerSession,
     onSuccess: () => clearSession(device),
   });
 }
