@@ -86,7 +86,7 @@ export function ReminderCard({ reminder }) {
         </Text>
         <Badge tone={isSoon ? 'warning' : 'primary'} label={formatDueIn(dayCount)} />
       </Row>
-      {provider && isSoon && (
+      {provider && (
         <Button isCompact variant="surface" label={t('copyAndPay')} onPress={startPayment} />
       )}
     </Card>

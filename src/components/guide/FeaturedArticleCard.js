@@ -5,6 +5,8 @@ import { useColors } from '../../theme';
 import { describeArticle, getArticleArtwork } from '../../utils/articleText';
 import { Card, Picture, Text } from '../ui';
 
+export const FEATURED_CARD_HEIGHT = 200;
+
 export function FeaturedArticleCard({ article, subtitle = describeArticle(article) }) {
   const colors = useColors();
   const openArticle = useOpenArticle();
@@ -16,7 +18,7 @@ export function FeaturedArticleCard({ article, subtitle = describeArticle(articl
       />
       <LinearGradient
         colors={[colors.transparent, colors.scrimStrong]}
-        locations={[0.3, 0.95]}
+        locations={[0.25, 0.85]}
         style={StyleSheet.absoluteFill}
       />
       <Text variant="section" color="white">
@@ -30,5 +32,5 @@ export function FeaturedArticleCard({ article, subtitle = describeArticle(articl
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 200, justifyContent: 'flex-end', gap: 2, paddingTop: 110 },
+  card: { minHeight: FEATURED_CARD_HEIGHT, justifyContent: 'flex-end', gap: 2, paddingTop: 110 },
 });

@@ -1,11 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { FeaturedArticleCard } from '../../components/guide/FeaturedArticleCard';
+import {
+  FEATURED_CARD_HEIGHT,
+  FeaturedArticleCard,
+} from '../../components/guide/FeaturedArticleCard';
 import { GuideTools } from '../../components/guide/GuideTools';
+import { HeadedList } from '../../components/guide/HeadedList';
 import { NoArticles } from '../../components/guide/NoArticles';
 import { TopicSection } from '../../components/guide/TopicSection';
-import { Column, IconButton, PagedList, Screen, SegmentedControl } from '../../components/ui';
+import {
+  Column,
+  IconButton,
+  Screen,
+  SegmentedControl,
+  Skeleton,
+  SkeletonList,
+} from '../../components/ui';
 import { useArticleTopics } from '../../hooks/guide/useArticles';
 import { useSegmentParam } from '../../hooks/useSegmentParam';
+import { radii } from '../../theme';
 
 const AUDIENCES = ['tourist', 'resident', 'relocation'];
 
@@ -33,15 +45,17 @@ export function GuideScreen({ navigation }) {
       }
       headerContent={<SegmentedControl isInHeader {...segments} />}
     >
-      <PagedList
+      <HeadedList
         key={segments.value}
         query={query}
         header={
           <Column gap={12}>
+            {query.isLoading && <Skeleton height={FEATURED_CARD_HEIGHT} radius={radii.card} />}
             {featuredArticle && <FeaturedArticleCard article={featuredArticle} />}
             <GuideTools />
           </Column>
         }
+        skeleton={<SkeletonList count={4} isPadded={false} />}
         renderItem={renderTopic}
         empty={<NoArticles />}
       />
