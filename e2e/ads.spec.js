@@ -63,3 +63,15 @@ test('an ad drafted offline survives a restart and is public once approved', asy
   await moderatorPage.goto('/ads');
   await expect(getButton(moderatorPage, /^₺1,250.50 Walnut bookcase/)).toBeVisible();
 });
+
+test('a buyer opens a chat with the seller of an ad', async ({ page, openApp }) => {
+  const adId = await createActiveAd(await createUser({ displayName: 'Deniz Aksoy' }), {
+    city: 'sinop',
+  });
+  await openApp(`/ads/${adId}`, await createUser());
+
+  await getButton(page, 'Message the seller').click();
+
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await expect(page).toHaveURL(/chat/);
+});

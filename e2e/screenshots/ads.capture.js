@@ -22,3 +22,11 @@ test('own ad', async ({ page, openApp, captureScreen, t }) => {
   await getButton(page, t('edit')).click();
   await captureScreen('ad-edit');
 });
+
+test('full photo of a pending ad', async ({ page, openApp, captureScreen, t }) => {
+  const title = t('business:photoNumber', { number: 1 });
+  await openApp('/moderation?queue=ads', await signInSampleUser('moderator'));
+  await getButton(page, title).first().click();
+  await page.getByRole('dialog', { name: title }).waitFor();
+  await captureScreen('moderation-full-photo');
+});

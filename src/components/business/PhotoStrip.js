@@ -1,14 +1,30 @@
-import { StyleSheet, useWindowDimensions, ScrollView } from 'react-native';
-import { Picture } from '../ui';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { showFullPhoto } from '../../modals/FullPhotoModal';
+import { Picture, Touchable } from '../ui';
 
 // Leaves the edge of the next photo visible, as a hint that the strip scrolls.
 const PHOTO_WIDTH_RATIO = 0.72;
+
+function StripPhoto({ source, index, width }) {
+  const { t } = useTranslation('business');
+  const title = t('photoNumber', { number: index + 1 });
+  return (
+    <Touchable
+      aria-label={title}
+      style={{ width }}
+      onPress={() => showFullPhoto({ title, source })}
+    >
+      <Picture source={source} style={styles.photo} />
+    </Touchable>
+  );
+}
 
 /** The top of an unpadded card: one image at full width, or several that scroll. */
 export function PhotoStrip({ sources }) {
   const width = useWindowDimensions().width * PHOTO_WIDTH_RATIO;
   if (sources.length === 1) {
-    return <Picture source={sources[0]} style={styles.photo} />;
+    return <StripPhoto source={sources[0]} index={0} width="100%" />;
   }
   return (
     <ScrollView
@@ -16,8 +32,8 @@ export function PhotoStrip({ sources }) {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.strip}
     >
-      {sources.map((source) => (
-        <Picture key={source} source={source} style={[styles.photo, { width }]} />
+      {sources.map((source, index) => (
+        <StripPhoto key={source} source={source} index={index} width={width} />
       ))}
     </ScrollView>
   );

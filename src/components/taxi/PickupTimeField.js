@@ -34,7 +34,7 @@ export function PickupTimeField({ control }) {
         onChange={(mode) => onChange(mode === 'now' ? null : (value ?? suggestPickupTime()))}
       />
       {value && (
-        <Row gap={12} style={styles.fields}>
+        <Row gap={12} align="flex-start" style={styles.fields}>
           <DateTimeField
             mode="date"
             label={t('date')}
