@@ -5,23 +5,29 @@ import { PostCard } from './PostCard';
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
 
 /** A PagedList of posts, in which only the first video on screen plays. */
-export function PostList(listProps) {
-  const [activePostId, setActivePostId] = useState(null);
-  const activateVisibleVideo = useCallback(({ viewableItems }) => {
-    setActivePostId(viewableItems.find(({ item }) => item?.media[0]?.type === 'video')?.item.id);
-  }, []);
+export function PostList({ query, ...listProps }) {
+  // FlashList reports no change when a new post takes over an index that was already visible.
+  const [visibleIndexes, setVisibleIndexes] = useState([]);
+  const updateVisibleIndexes = useCallback(
+    ({ viewableItems }) => setVisibleIndexes(viewableItems.map(({ index }) => index)),
+    [],
+  );
+  const activeIndex = visibleIndexes.find(
+    (index) => query.data?.[index]?.media[0]?.type === 'video',
+  );
 
   return (
     <PagedList
+      query={query}
       skeleton={<SkeletonList shape="photo" count={3} />}
-      extraData={activePostId}
+      extraData={activeIndex}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={activateVisibleVideo}
-      renderItem={(post) => (
+      onViewableItemsChanged={updateVisibleIndexes}
+      renderItem={(post, index) => (
         <PostCard
           post={post}
-          isActive={post.id === activePostId}
-          onActivate={() => setActivePostId(post.id)}
+          isActive={index === activeIndex}
+          onActivate={() => setVisibleIndexes([index])}
         />
       )}
       {...listProps}

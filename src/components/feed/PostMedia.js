@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -15,18 +16,24 @@ function PostVideo({ video, isActive, onActivate }) {
   const { t } = useTranslation('media');
   const isFocused = useIsFocused();
   const prefersReducedMotion = useReducedMotion();
+  const [wasTapped, setWasTapped] = useState(false);
+
+  function playVideo() {
+    setWasTapped(true);
+    onActivate();
+  }
 
   if (isActive && isFocused) {
     return (
       <VideoPlayer
         uri={video.url}
         posterUri={video.thumbUrl}
-        shouldAutoplay={!prefersReducedMotion}
+        shouldAutoplay={wasTapped || !prefersReducedMotion}
       />
     );
   }
   return (
-    <Touchable aria-label={t('video.play')} style={StyleSheet.absoluteFill} onPress={onActivate}>
+    <Touchable aria-label={t('video.play')} style={StyleSheet.absoluteFill} onPress={playVideo}>
       <Picture source={video.thumbUrl} style={StyleSheet.absoluteFill} />
       <PlayIcon />
     </Touchable>

@@ -58,6 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
+    paddingHorizontal: 6,
     backgroundColor: colors.primaryTint,
   },
   removeButton: {

@@ -95,7 +95,7 @@ describe('feed', () => {
 
     act(() =>
       screen.UNSAFE_getByType(FlashList.type).props.onViewableItemsChanged({
-        viewableItems: posts.slice(0, visibleCount).map((item) => ({ item })),
+        viewableItems: posts.slice(0, visibleCount).map((item, index) => ({ item, index })),
       }),
     );
 
