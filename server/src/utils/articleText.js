@@ -19,15 +19,23 @@ const STOP_WORDS = new Set(
   `),
 );
 
-/** Inflections of English, Russian and Turkish words, in normalized spelling. */
+function listSuffixes(text, minStemLength) {
+  return tokenizeText(text).map((suffix) => ({ suffix, minStemLength }));
+}
+
+/** Inflections of English, Russian and Turkish words, longest first. */
 const SUFFIXES = sortBy(
-  tokenizeText(`
-    ing ies ed es s e y
-    ировать овать ами ями ать ять ить еть ого его ому ему ых их ая яя ое ее ые ие ый ий ой ей ую ов
-    ев ам ям ах ях ом ем ия ию ал ил ял ала ила яла а я о е ы и у ю ь
-    leri lari ler lar si su i u
-  `),
-  (suffix) => -suffix.length,
+  [
+    ...listSuffixes('ing ies ed es s e y', MIN_STEM_LENGTH),
+    ...listSuffixes(
+      `ировать овать ами ями ать ять ить еть ого его ому ему ых их ая яя ое ее ые ие ый ий ой ей ую
+       ов ев ам ям ах ях ом ем ия ию ал ил ял ала ила яла а я о е ы и у ю ь`,
+      MIN_STEM_LENGTH,
+    ),
+    // Turkish suffixes need a longer stem, or "taxi" would match "tax".
+    ...listSuffixes('leri lari ler lar si su i u', MIN_STEM_LENGTH + 1),
+  ],
+  ({ suffix }) => -suffix.length,
 );
 
 function listWords(text) {
@@ -39,10 +47,11 @@ function removeLinkTargets(markdown) {
 }
 
 function getStem(word) {
-  const suffix = SUFFIXES.find(
-    (candidate) => word.endsWith(candidate) && word.length - candidate.length >= MIN_STEM_LENGTH,
+  const match = SUFFIXES.find(
+    ({ suffix, minStemLength }) =>
+      word.endsWith(suffix) && word.length - suffix.length >= minStemLength,
   );
-  return suffix ? word.slice(0, -suffix.length) : word;
+  return match ? word.slice(0, -match.suffix.length) : word;
 }
 
 /** Returns each word of an article with a weight that grows with its prominence. */

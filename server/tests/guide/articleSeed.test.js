@@ -23,6 +23,7 @@ const ANSWERS = {
   'my landlord wants to raise the rent': 'renting',
   'pharmcy at night': 'on-duty-pharmacies',
   'Как заказать воду?': 'ordering-water',
+  'сколько можно жить без визы': 'stay-limit',
   'как продлить ВНЖ': PERMIT,
   'Как добраться из аэропорта Стамбула?': 'istanbul-airports',
   'Как записаться к врачу?': 'finding-a-doctor',

@@ -112,6 +112,12 @@ describe('article search', () => {
     expect(await listTitles({ q }, language)).toEqual([expectedTitle]);
   });
 
+  it('does not treat "taxi" as an inflection of "tax"', async () => {
+    await createTitledArticles('Tax number', 'Taxis');
+
+    expect(await listTitles({ q: 'taxi' })).toEqual(['Taxis']);
+  });
+
   it('applies the type filter', async () => {
     await createArticle({ title: 'Ferry guide' });
     await createArticle({ title: 'Ferry news', type: 'news' });
