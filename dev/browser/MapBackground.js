@@ -1,17 +1,20 @@
+import { useId } from 'react';
 import { useIsDarkMode } from '../../src/theme';
 import { labels, seaRings } from './mapData.json';
 import { LATITUDE_STRETCH, projectPoint } from './mapProjection';
 
 const SEA_PATH = seaRings.map((ring) => `M${ring.join('L')}Z`).join('');
 // The range of camera scales in which each kind of place is labelled.
-const LABEL_SCALES = { city: [60, 900], district: [900, Infinity], quarter: [9000, Infinity] };
+const LABEL_SCALES = { city: [60, 2000], district: [2000, Infinity], quarter: [9000, Infinity] };
+const GRID_SIZE = 64;
 const PALETTES = {
-  light: { land: '#F1EFE6', sea: '#B2DFE8', text: '#5B6B6A' },
-  dark: { land: '#1C2826', sea: '#0E3A44', text: '#9DB0AE' },
+  light: { land: '#F1EFE6', grid: '#FBFAF5', sea: '#B2DFE8', text: '#5B6B6A' },
+  dark: { land: '#1C2826', grid: '#243230', sea: '#0E3A44', text: '#9DB0AE' },
 };
 
-/** Draws the coastline and place names. */
+/** Draws the coastline, place names, and a grid that shows movement inland. */
 export function MapBackground({ camera, size }) {
+  const gridId = useId();
   const palette = useIsDarkMode() ? PALETTES.dark : PALETTES.light;
   const origin = projectPoint({ lat: 0, lng: 0 }, camera, size);
   const visibleLabels = labels
@@ -23,6 +26,17 @@ export function MapBackground({ camera, size }) {
 
   return (
     <svg aria-hidden {...size} style={{ position: 'absolute', inset: 0, background: palette.land }}>
+      <pattern
+        id={gridId}
+        x={origin.left}
+        y={origin.top}
+        width={GRID_SIZE}
+        height={GRID_SIZE}
+        patternUnits="userSpaceOnUse"
+      >
+        <rect width={GRID_SIZE} height={GRID_SIZE} fill="none" stroke={palette.grid} />
+      </pattern>
+      <rect {...size} fill={`url(#${gridId})`} />
       <path
         d={SEA_PATH}
         fill={palette.sea}

@@ -1,10 +1,14 @@
 import dayjs from 'dayjs';
-import 'dayjs/locale/ru';
+import russianLocale from 'dayjs/locale/ru';
 import 'dayjs/locale/tr';
+import updateLocale from 'dayjs/plugin/updateLocale';
 import utc from 'dayjs/plugin/utc';
 import i18n from '../locales/i18n';
 
 dayjs.extend(utc);
+dayjs.extend(updateLocale);
+// Russian abbreviates weekdays to two letters.
+dayjs.updateLocale('ru', { weekdaysShort: russianLocale.weekdaysMin });
 
 // Turkey has no daylight saving time.
 const TURKEY_OFFSET_HOURS = 3;

@@ -2,12 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+import i18n from '../../src/locales/i18n';
 import { queryClient } from '../../src/services/queryClient';
 import { useModalStore } from '../../src/stores/modalStore';
 import { resetMemberStores } from '../../src/stores/persistedStore';
 import { usePreferencesStore } from '../../src/stores/preferencesStore';
 
 setUpTests();
+i18n.options.parseMissingKeyHandler = (key) => {
+  throw new Error(`Missing translation: key=${key}`);
+};
 configure({ asyncUtilTimeout: 15_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 

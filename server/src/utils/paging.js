@@ -35,8 +35,18 @@ export function decodeNumericCursor(cursor, valueCount) {
 }
 
 function getCursorValue(row, { column, property = column.split('.').pop() }) {
-  const value = row[property];
-  return value instanceof Date ? value.toISOString().slice(0, -1) : value;
+  return row[property];
+}
+
+/** A column whose name ends in "At" holds an instant, which a cursor stores as text. */
+function parseCursorValue(value, { column }) {
+  if (!column.endsWith('At')) {
+    return value;
+  }
+  if (!/^\d{4}-/.test(value) || Number.isNaN(Date.parse(value))) {
+    throw new InvalidParameterError('cursor');
+  }
+  return new Date(value);
 }
 
 /** Knex modifier that keeps the rows that sort after the given values of the sort columns. */
@@ -65,7 +75,12 @@ export function filterAfterCursor(
  */
 export async function fetchPage(query, { cursor, limit }, sortColumns) {
   if (cursor) {
-    filterAfterCursor(query, sortColumns, decodeCursor(cursor, sortColumns.length));
+    const values = decodeCursor(cursor, sortColumns.length);
+    filterAfterCursor(
+      query,
+      sortColumns,
+      values.map((value, index) => parseCursorValue(value, sortColumns[index])),
+    );
   }
   const rows = await query.orderBy(sortColumns).limit(limit + 1);
   return createPage(rows, limit, (row) => sortColumns.map((sort) => getCursorValue(row, sort)));

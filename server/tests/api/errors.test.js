@@ -9,6 +9,7 @@ describe('refusals', () => {
     ['/listings?cursor=not-a-cursor', 'cursor'],
     [`/listings?cursor=${encodeCursor([{ id: 1 }, 2])}`, 'cursor'],
     [`/listings?q=kafe&cursor=${encodeCursor(['a', 'b'])}`, 'cursor'],
+    [`/events?cursor=${encodeCursor(['x', 'y'])}`, 'cursor'],
     ['/listings?sort=nearest', 'lat'],
     ['/listings/abc', 'id'],
     ['/map?south=42&west=28&north=41&east=29', 'south'],

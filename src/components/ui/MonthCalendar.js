@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
@@ -47,14 +48,20 @@ function CalendarHeader({ month, addMonth }) {
  * @param {{ markedDates: Record<string, import('./CalendarDay').DayMarking>,
  *   onSelectDate: (date: string) => void }} props
  */
-export function MonthCalendar({ onSelectDate, ...props }) {
+export function MonthCalendar({ markedDates, minDate, onSelectDate, ...props }) {
   const colors = useColors();
+  // The library leaves the device's date enabled, even when it is already over in Turkey.
+  const deviceDate = dayjs().format('YYYY-MM-DD');
   const theme = {
     calendarBackground: colors.transparent,
     weekVerticalMargin: 0,
   };
   return (
     <Calendar
+      markedDates={
+        deviceDate < minDate ? { ...markedDates, [deviceDate]: { isDisabled: true } } : markedDates
+      }
+      minDate={minDate}
       firstDay={1}
       hideExtraDays
       theme={theme}
