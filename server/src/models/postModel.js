@@ -1,10 +1,25 @@
-import { insertRow } from '../db.js';
+import { db, insertRow } from '../db.js';
 import { createPage, decodeNumericCursor, fetchPage, sortNewestFirst } from '../utils/paging.js';
 import { excludeBlockedUsers } from './blockFilter.js';
 import { AUTHOR_COLUMNS } from './userModel.js';
 
 const IS_LIKED_COLUMN =
   'EXISTS (SELECT 1 FROM post_likes WHERE post_likes.user_id = ? AND post_id = posts.id) AS is_liked';
+
+// Compiled once: building these subqueries for each request takes measurable time.
+const FEED_AUTHORS_SQL = db('relationships')
+  .select('otherId', db.raw("friendship = 'accepted' AS is_friend"))
+  .whereRaw("user_id = :viewerId AND (friendship = 'accepted' OR is_following)")
+  .modify(excludeBlockedUsers, db.raw(':viewerId'), 'relationships.otherId')
+  .toString();
+
+// The page's ids come from the index alone, so only the rows of the page are read.
+const FEED_PAGE_SQL = `(
+    SELECT posts.id FROM (${FEED_AUTHORS_SQL} UNION ALL SELECT :viewerId, TRUE) AS authors
+    STRAIGHT_JOIN posts FORCE INDEX (by_author) ON posts.user_id = authors.other_id
+    WHERE posts.id < :beforeId AND (authors.is_friend OR posts.audience = 'everyone')
+    ORDER BY posts.id DESC LIMIT :rowCount
+  ) AS page STRAIGHT_JOIN posts ON posts.id = page.id`;
 
 /** Knex modifier that adds the columns that `serializePost` reads. */
 function addPostColumns(query, viewerId) {
@@ -28,35 +43,13 @@ function selectVisiblePosts(connection, viewerId) {
     .modify(excludeBlockedUsers, viewerId, 'posts.userId');
 }
 
-/** Selects the newest post ids of the viewer, of friends and of followed members, from an index only. */
-function selectFeedIds(connection, viewerId, { beforeId, rowCount }) {
-  const limitToPage = (query) =>
-    query
-      .select('posts.id')
-      .where('posts.id', '<', beforeId)
-      .orderBy('posts.id', 'desc')
-      .limit(rowCount);
-  const ownPosts = connection('posts').where({ userId: viewerId });
-  const otherPosts = connection('relationships')
-    .joinRaw(
-      'STRAIGHT_JOIN posts FORCE INDEX (by_author) ON posts.user_id = relationships.other_id',
-    )
-    .where('relationships.userId', viewerId)
-    .whereRaw("(friendship = 'accepted' OR (is_following AND audience = 'everyone'))")
-    .modify(excludeBlockedUsers, viewerId, 'relationships.otherId');
-  return connection
-    .unionAll([ownPosts, otherPosts].map(limitToPage), true)
-    .orderBy('id', 'desc')
-    .limit(rowCount);
-}
-
 export async function listFeedPosts(connection, viewerId, { cursor, limit }) {
   const [beforeId] = cursor ? decodeNumericCursor(cursor, 1) : [Number.MAX_SAFE_INTEGER];
   const rows = await connection
-    .from(selectFeedIds(connection, viewerId, { beforeId, rowCount: limit + 1 }).as('page'))
-    .joinRaw('STRAIGHT_JOIN posts ON posts.id = page.id')
-    .modify(addPostColumns, viewerId)
-    .orderBy('page.id', 'desc');
+    .fromRaw(FEED_PAGE_SQL, { viewerId: Number(viewerId), beforeId, rowCount: limit + 1 })
+    .modify(addPostColumns, viewerId);
+  // Sorting one page here is cheaper than a second sort in MySQL.
+  rows.sort((first, second) => second.id - first.id);
   return createPage(rows, limit, (row) => [row.id]);
 }
 

@@ -14,6 +14,7 @@ import {
 import { createFriendship } from '../support/communityFactories.js';
 import { countQueries } from '../support/database.js';
 import { createListing } from '../support/factories.js';
+import { createEvent } from '../support/guideFactories.js';
 import { createMember } from '../support/members.js';
 import { startReleaseServer } from '../support/processes.js';
 
@@ -109,6 +110,15 @@ describe('messages', () => {
       targetId: listing.id,
       text: listing.name,
     });
+  });
+
+  it('shares an event as a card', async () => {
+    const { anna, conversationId } = await createFriends();
+    const event = await createEvent();
+
+    const response = await postMessage(anna, conversationId, { kind: 'event', targetId: event.id });
+
+    expect(response.body).toMatchObject({ kind: 'event', targetId: event.id, text: event.title });
   });
 
   it('refuses a message to a former friend', async () => {
