@@ -38,9 +38,9 @@ function getCursorValue(row, { column, property = column.split('.').pop() }) {
   return row[property];
 }
 
-/** A column whose name ends in "At" holds an instant, which a cursor stores as text. */
+/** A column whose name ends in "At" or "Date" needs a valid date, or MySQL fails the query. */
 function parseCursorValue(value, { column }) {
-  if (!column.endsWith('At')) {
+  if (!/(At|Date)$/.test(column)) {
     return value;
   }
   if (!/^\d{4}-/.test(value) || Number.isNaN(Date.parse(value))) {
