@@ -66,6 +66,7 @@ export async function up(knex) {
     addInstant(table, 'updated_at').notNullable();
     table.index(['status', 'sort_key'], 'by_sort_key');
     table.index(['status', 'category', 'sort_key'], 'by_category');
+    table.index(['status', 'category', 'is_on_duty', 'lat', 'lng'], 'by_duty');
     table.index(['status', 'city', ...SORT_AND_FILTER_COLUMNS], 'by_city');
     table.index(['status', 'city', 'category', ...SORT_AND_FILTER_COLUMNS], 'by_city_category');
     table.index(

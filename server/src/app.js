@@ -8,7 +8,7 @@ import { detectLanguage } from './middleware/language.js';
 import { logRequest } from './middleware/requestLog.js';
 import { createValidator, parseJsonBody } from './middleware/validation.js';
 import { limitWrites } from './middleware/writeLimit.js';
-import { routers } from './routes/index.js';
+import { router } from './routes/index.js';
 
 /**
  * @param {object} [options]
@@ -25,7 +25,7 @@ export function createApp({ middleware = [], validateResponses = false } = {}) {
   app.use(detectLanguage);
   app.use('/files', express.static(config.mediaDirectory, { immutable: true, maxAge: '30d' }));
   app.use(parseJsonBody, identifyUser, createValidator({ validateResponses }), limitWrites);
-  app.use(routers);
+  app.use(router);
   app.use(() => {
     throw new NotFoundError();
   });

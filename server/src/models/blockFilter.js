@@ -1,10 +1,3 @@
-function selectBlock(subquery, { blockerId, blockedId }) {
-  subquery
-    .select('blocks.id')
-    .from('blocks')
-    .where({ 'blocks.blockerId': blockerId, 'blocks.blockedId': blockedId });
-}
-
 /**
  * Knex modifier that drops the rows whose `userColumn` is a user who blocked `viewerId` or whom
  * `viewerId` blocked. A guest (no `viewerId`) sees every row.
@@ -14,14 +7,11 @@ export function excludeBlockedUsers(query, viewerId, userColumn) {
   if (!viewerId) {
     return;
   }
-  const otherId = query.client.ref(userColumn);
-  query
-    .whereNotExists((subquery) =>
-      selectBlock(subquery, { blockerId: viewerId, blockedId: otherId }),
-    )
-    .whereNotExists((subquery) =>
-      selectBlock(subquery, { blockerId: otherId, blockedId: viewerId }),
-    );
+  query.whereRaw(
+    `NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = ? AND blocked_id = ??)
+     AND NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = ?? AND blocked_id = ?)`,
+    [viewerId, userColumn, userColumn, viewerId],
+  );
 }
 
 export async function isBlockedBetween(connection, firstUserId, secondUserId) {

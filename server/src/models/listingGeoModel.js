@@ -1,8 +1,15 @@
+import { listCitiesNear } from '../utils/areas.js';
 import { buildDistanceSql, filterByBounds, getBoundsAround } from '../utils/geo.js';
 import { createPage, decodeNumericCursor } from '../utils/paging.js';
 import { filterByQuadkeys, getCellSize } from '../utils/quadkeys.js';
-import { selectListings } from './listingFilters.js';
+import { applyListingFilters, selectListings } from './listingFilters.js';
+import { LISTING_TERM_INDEX } from './listingIndexModel.js';
 import { LISTING_SUMMARY_COLUMNS } from './listingModel.js';
+import { filterByWords, selectByTerm } from './termIndex.js';
+
+const MAX_MATCH_COUNT = 100;
+// A viewport with more provinces finds its matches early in the national order.
+const MAX_CITY_COUNT = 20;
 
 // The last radius covers Turkey from any point on Earth.
 const NATIONAL_INDEX = {
@@ -16,17 +23,15 @@ function chooseIndex({ city, category }) {
   return city && category ? CITY_INDEX : NATIONAL_INDEX;
 }
 
-/** Returns up to `rowCount` summary rows within `radiusMeters`, nearest first. */
-export function listListingsWithin(
+/** Selects the summaries of the first `rowCount` of `listings`, a query, by distance from `origin`. */
+export function selectNearestSummaries(
   connection,
-  filters,
+  listings,
   { origin, radiusMeters, after = [0, 0], rowCount },
 ) {
   const distance = buildDistanceSql(connection, origin);
-  const nearestIds = selectListings(connection, chooseIndex(filters).name, filters)
+  const nearestIds = listings
     .select('listings.id', { distanceMeters: distance })
-    // Distances are rounded, so the bounds include one more metre.
-    .modify(filterByQuadkeys, getBoundsAround(origin, radiusMeters + 1))
     .whereRaw('? <= ? AND (?, listings.id) > (?, ?)', [distance, radiusMeters, distance, ...after])
     .orderBy(['distanceMeters', 'listings.id'])
     .limit(rowCount);
@@ -35,6 +40,16 @@ export function listListingsWithin(
     .from(nearestIds.as('nearest'))
     .join('listings', 'listings.id', 'nearest.id')
     .orderBy(['distanceMeters', 'nearest.id']);
+}
+
+export function listListingsWithin(connection, filters, area) {
+  // Distances are rounded, so the bounds include one more metre.
+  const bounds = getBoundsAround(area.origin, area.radiusMeters + 1);
+  const listings = selectListings(connection, chooseIndex(filters).name, filters).modify(
+    filterByQuadkeys,
+    bounds,
+  );
+  return selectNearestSummaries(connection, listings, area);
 }
 
 /** Lists listings by distance from `filters.lat` and `filters.lng`, widening until a page is full. */
@@ -57,13 +72,35 @@ export async function listNearestListings(connection, filters, { cursor, limit }
   return createPage(rows, limit, (row) => [row.distanceMeters, row.id]);
 }
 
-/** Computes from the listings the same totals that `listStoredCells` reads. */
-export function listLiveCells(connection, filters, { bounds, level }) {
-  return selectListings(connection, NATIONAL_INDEX.name, filters)
+/** Computes from `listings`, a subquery, the same totals that `listStoredCells` reads. */
+function sumByCell(connection, listings, level) {
+  return connection
+    .from(listings.select('listings.id', 'lat', 'lng', 'category', 'quadkey').as('visible'))
     .count({ listingCount: '*' })
-    .sum({ idSum: 'listings.id', latSum: 'lat', lngSum: 'lng' })
+    .sum({ idSum: 'id', latSum: 'lat', lngSum: 'lng' })
     .min({ category: 'category' })
+    .groupByRaw('quadkey DIV ?', [getCellSize(level)]);
+}
+
+/** Groups every listing in `bounds` that matches `filters`. */
+export function listLiveCells(connection, { search, ...filters }, { bounds, level }) {
+  const listings = selectListings(connection, NATIONAL_INDEX.name, filters)
     .modify(filterByQuadkeys, bounds)
     .modify(filterByBounds, bounds)
-    .groupByRaw('quadkey DIV ?', [getCellSize(level)]);
+    .modify(filterByWords, search?.wordGroups ?? []);
+  return sumByCell(connection, listings, level);
+}
+
+/** Groups the leading matches of `search` in `bounds`, for a viewport too large to scan. */
+export function listLeadingMatchCells(connection, { search, ...filters }, { bounds, level }) {
+  const cities = listCitiesNear(bounds);
+  const listings = selectByTerm(connection, LISTING_TERM_INDEX, {
+    term: search.terms,
+    city: cities.length <= MAX_CITY_COUNT ? cities : undefined,
+    wordGroups: search.wordGroups,
+  })
+    .modify(applyListingFilters, filters)
+    .modify(filterByBounds, bounds)
+    .limit(MAX_MATCH_COUNT);
+  return sumByCell(connection, listings, level);
 }

@@ -119,5 +119,3 @@ export async function lockListings(transaction, listingIds) {
   const rows = await transaction('listings').whereIn('id', listingIds).forUpdate();
   return rows.map(parseListingRow);
 }
-
-export { listListingNames };

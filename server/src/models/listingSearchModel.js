@@ -42,10 +42,11 @@ export async function searchListings(connection, filters, paging) {
     filters,
     paging,
   );
+  // An exact match is also among the other matches, where it must not reappear on a later page.
   const otherMatches = terms.map((term) =>
     selectTermPage(connection, { term, points: 0 }, filters, paging).modify(
       excludePhrases,
-      phrases,
+      paging.cursor ? phrases : [],
     ),
   );
   const rows = await connection
@@ -53,11 +54,8 @@ export async function searchListings(connection, filters, paging) {
     .from(connection.unionAll([exactMatches, ...otherMatches], true).as('matches'))
     .join('listings', 'listings.id', 'matches.itemId');
 
-  const sortedRows = sortBy(uniqBy(rows, 'id'), [
-    (row) => Number(row.resultKey),
-    (row) => Number(row.id),
-  ]);
-  return createPage(sortedRows, paging.limit, (row) => [row.resultKey, row.id]);
+  const sortedRows = sortBy(rows, [(row) => Number(row.resultKey), (row) => Number(row.id)]);
+  return createPage(uniqBy(sortedRows, 'id'), paging.limit, (row) => [row.resultKey, row.id]);
 }
 
 /** Returns the geocoder's candidates: the leading matches of `words` in `city` and nationwide. */

@@ -1,4 +1,4 @@
-import { uniq } from 'lodash-es';
+import { sortBy, uniq } from 'lodash-es';
 import { insertRows } from '../db.js';
 import { isOneEditApart, listDeletionVariants } from '../utils/spelling.js';
 
@@ -18,5 +18,11 @@ export async function findCorrections(connection, words) {
     .distinct()
     .whereIn('variant', words.flatMap(listDeletionVariants))
     .pluck('word');
-  return words.map((word) => candidates.filter((candidate) => isOneEditApart(word, candidate)));
+  // A typo rarely changes the first letter, so those corrections come last.
+  return words.map((word) =>
+    sortBy(
+      candidates.filter((candidate) => isOneEditApart(word, candidate)),
+      (candidate) => candidate[0] !== word[0],
+    ),
+  );
 }

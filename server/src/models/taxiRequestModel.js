@@ -1,19 +1,17 @@
 import { OPEN_TAXI_STATUSES } from '../constants/bookings.js';
 import { insertRow } from '../db.js';
-import { buildDistanceSql } from '../utils/geo.js';
+import { filterByBounds, getBoundsAround } from '../utils/geo.js';
 import { fetchPage, sortNewestFirst } from '../utils/paging.js';
 import { selectListings } from './listingFilters.js';
 import { selectWithListingAndMember } from './listingJoin.js';
-import { LISTING_SUMMARY_COLUMNS } from './listingModel.js';
+import { selectNearestSummaries } from './listingGeoModel.js';
 
 /** Taxi ranks are few, so the category index is faster here than the quadkeys of a wide radius. */
-export function listOperatorsWithin(connection, { origin, radiusMeters, rowCount }) {
-  const distance = buildDistanceSql(connection, origin);
-  return selectListings(connection, 'by_category', { category: 'taxi' })
-    .select(...LISTING_SUMMARY_COLUMNS, 'phone', { distanceMeters: distance })
-    .where(distance, '<=', radiusMeters)
-    .orderBy([{ column: 'isOnDuty', order: 'desc' }, 'distanceMeters', 'id'])
-    .limit(rowCount);
+export function listOperatorsWithin(connection, { isOnDuty, ...area }) {
+  const operators = selectListings(connection, 'by_duty', { category: 'taxi' })
+    .where({ isOnDuty })
+    .modify(filterByBounds, getBoundsAround(area.origin, area.radiusMeters));
+  return selectNearestSummaries(connection, operators, area).select('phone');
 }
 
 /** Selects taxi requests with their operator's listing and their member. */

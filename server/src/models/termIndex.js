@@ -1,3 +1,4 @@
+import { uniq } from 'lodash-es';
 import { insertRows } from '../db.js';
 import { computeItemSignature, computeSignature, listTerms } from '../utils/searchTerms.js';
 
@@ -48,9 +49,17 @@ export function filterByWords(query, wordGroups) {
   }
 }
 
+/** The check of `filterByWords` on the term table alone. It passes a few items that do not match. */
+function filterBySignature(query, wordGroups) {
+  for (const alternatives of wordGroups) {
+    const signatures = uniq(alternatives.map((word) => computeSignature([word])));
+    query.whereRaw(`(${signatures.map(() => '~signature & ? = 0').join(' OR ')})`, signatures);
+  }
+}
+
 /**
- * Selects the items of `term`, a string or an array, that match `wordGroups`. The term table's
- * alias is `terms`.
+ * Selects the items of `term` that match `wordGroups`. `term` and `city` may be arrays. The term
+ * table's alias is `terms`.
  */
 export function selectByTerm(connection, index, { term, city, wordGroups = [] }) {
   const source = connection.raw('?? AS terms FORCE INDEX (??) STRAIGHT_JOIN ?? ON id = item_id', [
@@ -58,13 +67,12 @@ export function selectByTerm(connection, index, { term, city, wordGroups = [] })
     city ? 'by_city' : 'primary',
     index.itemTable,
   ]);
-  const signature = computeSignature(wordGroups.filter((group) => group.length === 1).flat());
   const query = connection
     .from(source)
     .whereIn('term', [term].flat())
-    .whereRaw('signature & ? = ?', [signature, signature])
+    .modify(filterBySignature, wordGroups)
     .modify(filterByWords, wordGroups);
-  return city ? query.where('terms.city', city) : query;
+  return city ? query.whereIn('terms.city', [city].flat()) : query;
 }
 
 /** Returns queries for the items that match all `words`: one in `city`, if given, and one nationwide. */

@@ -1,12 +1,11 @@
-import { Router } from 'express';
 import * as controller from '../controllers/accountController.js';
 
-export const accountRouter = Router();
-
-accountRouter.get('/me', controller.getAccount);
-accountRouter.patch('/me', controller.updateAccount);
-accountRouter.post('/me/contacts', controller.addContact);
-accountRouter.put('/me/push-token', controller.setPushToken);
-accountRouter.get('/me/badges', controller.getBadges);
-accountRouter.get('/me/export', controller.exportAccount);
-accountRouter.delete('/me', controller.deleteAccount);
+export function addAccountRoutes(router) {
+  router.get('/me', controller.getAccount);
+  router.patch('/me', controller.updateAccount);
+  router.post('/me/contacts', controller.addContact);
+  router.put('/me/push-token', controller.setPushToken);
+  router.get('/me/badges', controller.getBadges);
+  router.get('/me/export', controller.exportAccount);
+  router.delete('/me', controller.deleteAccount);
+}

@@ -1,14 +1,13 @@
-import { Router } from 'express';
 import * as controller from '../controllers/articleController.js';
 
-export const articleRouter = Router();
+export function addArticleRoutes(router) {
+  router.get('/articles', controller.listArticles);
+  router.get('/articles/:id', controller.getArticle);
+  router.get('/city-packs/:city', controller.getCityPack);
 
-articleRouter.get('/articles', controller.listArticles);
-articleRouter.get('/articles/:id', controller.getArticle);
-articleRouter.get('/city-packs/:city', controller.getCityPack);
-
-articleRouter.get('/moderation/articles', controller.listAllArticles);
-articleRouter.post('/moderation/articles', controller.createArticle);
-articleRouter.get('/moderation/articles/:id', controller.getArticle);
-articleRouter.put('/moderation/articles/:id', controller.updateArticle);
-articleRouter.delete('/moderation/articles/:id', controller.deleteArticle);
+  router.get('/moderation/articles', controller.listAllArticles);
+  router.post('/moderation/articles', controller.createArticle);
+  router.get('/moderation/articles/:id', controller.getArticle);
+  router.put('/moderation/articles/:id', controller.updateArticle);
+  router.delete('/moderation/articles/:id', controller.deleteArticle);
+}

@@ -1,8 +1,7 @@
-import { Router } from 'express';
 import * as controller from '../controllers/authController.js';
 
-export const authRouter = Router();
-
-authRouter.post('/auth/request', controller.requestCode);
-authRouter.post('/auth/verify', controller.verifyCode);
-authRouter.post('/auth/sign-out', controller.signOut);
+export function addAuthRoutes(router) {
+  router.post('/auth/request', controller.requestCode);
+  router.post('/auth/verify', controller.verifyCode);
+  router.post('/auth/sign-out', controller.signOut);
+}

@@ -1,14 +1,13 @@
-import { Router } from 'express';
 import * as controller from '../controllers/bannerController.js';
 
-export const bannerRouter = Router();
+export function addBannerRoutes(router) {
+  router.get('/ads/banners', controller.listBanners);
+  router.post('/ads/banners/:id/views', controller.countBannerView);
+  router.post('/ads/banners/:id/taps', controller.countBannerTap);
 
-bannerRouter.get('/ads/banners', controller.listBanners);
-bannerRouter.post('/ads/banners/:id/views', controller.countBannerView);
-bannerRouter.post('/ads/banners/:id/taps', controller.countBannerTap);
-
-bannerRouter.get('/moderation/banners', controller.listAllBanners);
-bannerRouter.post('/moderation/banners', controller.createBanner);
-bannerRouter.get('/moderation/banners/:id', controller.getBanner);
-bannerRouter.put('/moderation/banners/:id', controller.updateBanner);
-bannerRouter.delete('/moderation/banners/:id', controller.deleteBanner);
+  router.get('/moderation/banners', controller.listAllBanners);
+  router.post('/moderation/banners', controller.createBanner);
+  router.get('/moderation/banners/:id', controller.getBanner);
+  router.put('/moderation/banners/:id', controller.updateBanner);
+  router.delete('/moderation/banners/:id', controller.deleteBanner);
+}

@@ -1,17 +1,16 @@
-import { Router } from 'express';
 import * as controller from '../controllers/billController.js';
 import { requireOwner } from '../middleware/ownership.js';
 
-export const billRouter = Router();
+export function addBillRoutes(router) {
+  router.get('/bills/providers', controller.listProviders);
+  router.get('/bills/reminders', controller.listReminders);
+  router.post('/bills/reminders', controller.createReminder);
+  router.put('/bills/reminders/:id', requireOwner('billReminders'), controller.updateReminder);
+  router.delete('/bills/reminders/:id', requireOwner('billReminders'), controller.deleteReminder);
 
-billRouter.get('/bills/providers', controller.listProviders);
-billRouter.get('/bills/reminders', controller.listReminders);
-billRouter.post('/bills/reminders', controller.createReminder);
-billRouter.put('/bills/reminders/:id', requireOwner('billReminders'), controller.updateReminder);
-billRouter.delete('/bills/reminders/:id', requireOwner('billReminders'), controller.deleteReminder);
-
-billRouter.get('/moderation/providers', controller.listProviders);
-billRouter.post('/moderation/providers', controller.createProvider);
-billRouter.get('/moderation/providers/:id', controller.getProvider);
-billRouter.put('/moderation/providers/:id', controller.updateProvider);
-billRouter.delete('/moderation/providers/:id', controller.deleteProvider);
+  router.get('/moderation/providers', controller.listProviders);
+  router.post('/moderation/providers', controller.createProvider);
+  router.get('/moderation/providers/:id', controller.getProvider);
+  router.put('/moderation/providers/:id', controller.updateProvider);
+  router.delete('/moderation/providers/:id', controller.deleteProvider);
+}

@@ -1,17 +1,16 @@
-import { Router } from 'express';
 import * as controller from '../controllers/bookingController.js';
 import { requireOwner } from '../middleware/ownership.js';
 
-export const bookingRouter = Router();
-
-bookingRouter.get('/bookings', controller.listOwnBookings);
-bookingRouter.post('/bookings', controller.createBooking);
-bookingRouter.get('/bookings/:id', controller.getBooking);
-bookingRouter.post('/bookings/:id/confirm', controller.confirmBooking);
-bookingRouter.post('/bookings/:id/decline', controller.declineBooking);
-bookingRouter.post('/bookings/:id/cancel', controller.cancelBooking);
-bookingRouter.get(
-  '/listings/:id/bookings',
-  requireOwner('listings', 'ownerId'),
-  controller.listListingBookings,
-);
+export function addBookingRoutes(router) {
+  router.get('/bookings', controller.listOwnBookings);
+  router.post('/bookings', controller.createBooking);
+  router.get('/bookings/:id', controller.getBooking);
+  router.post('/bookings/:id/confirm', controller.confirmBooking);
+  router.post('/bookings/:id/decline', controller.declineBooking);
+  router.post('/bookings/:id/cancel', controller.cancelBooking);
+  router.get(
+    '/listings/:id/bookings',
+    requireOwner('listings', 'ownerId'),
+    controller.listListingBookings,
+  );
+}

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import * as business from '../controllers/businessController.js';
 import * as claims from '../controllers/claimController.js';
 import * as offers from '../controllers/offerController.js';
@@ -6,30 +5,26 @@ import { requireOwner } from '../middleware/ownership.js';
 
 const requireListingOwner = requireOwner('listings', 'ownerId');
 
-export const businessRouter = Router();
+export function addBusinessRoutes(router) {
+  router.get('/me/listings', business.listOwnedListings);
+  router.get('/me/listings/:id', requireListingOwner, business.getOwnedListing);
+  router.post('/listings', business.submitListing);
+  router.put('/listings/:id', requireListingOwner, business.reviseListing);
+  router.patch('/listings/:id', requireListingOwner, business.updateListingAvailability);
+  router.delete('/listings/:id', requireListingOwner, business.deleteOwnedListing);
 
-businessRouter.get('/me/listings', business.listOwnedListings);
-businessRouter.get('/me/listings/:id', requireListingOwner, business.getOwnedListing);
-businessRouter.post('/listings', business.submitListing);
-businessRouter.put('/listings/:id', requireListingOwner, business.reviseListing);
-businessRouter.patch('/listings/:id', requireListingOwner, business.updateListingAvailability);
-businessRouter.delete('/listings/:id', requireListingOwner, business.deleteOwnedListing);
+  router.post('/listings/:id/claims', claims.createClaim);
+  router.get('/me/claims', claims.listOwnClaims);
+  router.delete('/me/claims/:id', requireOwner('listingClaims'), claims.withdrawClaim);
 
-businessRouter.post('/listings/:id/claims', claims.createClaim);
-businessRouter.get('/me/claims', claims.listOwnClaims);
-businessRouter.delete('/me/claims/:id', requireOwner('listingClaims'), claims.withdrawClaim);
-
-businessRouter.get('/listings/:id/offers', offers.listOffers);
-businessRouter.post('/listings/:id/offers', requireListingOwner, offers.createOffer);
-businessRouter.put('/listings/:id/offers/:offerId', requireListingOwner, offers.updateOffer);
-businessRouter.delete('/listings/:id/offers/:offerId', requireListingOwner, offers.deleteOffer);
-businessRouter.get(
-  '/listings/:id/offers/:offerId/calendar',
-  requireListingOwner,
-  offers.getOfferCalendar,
-);
-businessRouter.put(
-  '/listings/:id/offers/:offerId/calendar',
-  requireListingOwner,
-  offers.setBlockedDates,
-);
+  router.get('/listings/:id/offers', offers.listOffers);
+  router.post('/listings/:id/offers', requireListingOwner, offers.createOffer);
+  router.put('/listings/:id/offers/:offerId', requireListingOwner, offers.updateOffer);
+  router.delete('/listings/:id/offers/:offerId', requireListingOwner, offers.deleteOffer);
+  router.get(
+    '/listings/:id/offers/:offerId/calendar',
+    requireListingOwner,
+    offers.getOfferCalendar,
+  );
+  router.put('/listings/:id/offers/:offerId/calendar', requireListingOwner, offers.setBlockedDates);
+}

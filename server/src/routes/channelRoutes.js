@@ -1,13 +1,12 @@
-import { Router } from 'express';
 import * as controller from '../controllers/channelController.js';
 
-export const channelRouter = Router();
+export function addChannelRoutes(router) {
+  router.get('/channels', controller.listChannels);
+  router.get('/channels/:id', controller.getChannel);
 
-channelRouter.get('/channels', controller.listChannels);
-channelRouter.get('/channels/:id', controller.getChannel);
-
-channelRouter.get('/moderation/channels', controller.listChannels);
-channelRouter.post('/moderation/channels', controller.createChannel);
-channelRouter.get('/moderation/channels/:id', controller.getChannel);
-channelRouter.put('/moderation/channels/:id', controller.updateChannel);
-channelRouter.delete('/moderation/channels/:id', controller.deleteChannel);
+  router.get('/moderation/channels', controller.listChannels);
+  router.post('/moderation/channels', controller.createChannel);
+  router.get('/moderation/channels/:id', controller.getChannel);
+  router.put('/moderation/channels/:id', controller.updateChannel);
+  router.delete('/moderation/channels/:id', controller.deleteChannel);
+}

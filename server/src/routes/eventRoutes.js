@@ -1,14 +1,13 @@
-import { Router } from 'express';
 import * as controller from '../controllers/eventController.js';
 
-export const eventRouter = Router();
+export function addEventRoutes(router) {
+  router.get('/events', controller.listEvents);
+  router.get('/events/dates', controller.listEventDates);
+  router.get('/events/:id', controller.getEvent);
 
-eventRouter.get('/events', controller.listEvents);
-eventRouter.get('/events/dates', controller.listEventDates);
-eventRouter.get('/events/:id', controller.getEvent);
-
-eventRouter.get('/moderation/events', controller.listAllEvents);
-eventRouter.post('/moderation/events', controller.createEvent);
-eventRouter.get('/moderation/events/:id', controller.getEvent);
-eventRouter.put('/moderation/events/:id', controller.updateEvent);
-eventRouter.delete('/moderation/events/:id', controller.deleteEvent);
+  router.get('/moderation/events', controller.listAllEvents);
+  router.post('/moderation/events', controller.createEvent);
+  router.get('/moderation/events/:id', controller.getEvent);
+  router.put('/moderation/events/:id', controller.updateEvent);
+  router.delete('/moderation/events/:id', controller.deleteEvent);
+}

@@ -1,6 +1,5 @@
-import { Router } from 'express';
 import * as controller from '../controllers/homeController.js';
 
-export const homeRouter = Router();
-
-homeRouter.get('/home', controller.getHome);
+export function addHomeRoutes(router) {
+  router.get('/home', controller.getHome);
+}

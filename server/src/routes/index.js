@@ -1,58 +1,60 @@
-import { accountRouter } from './accountRoutes.js';
-import { adRouter } from './adRoutes.js';
-import { articleRouter } from './articleRoutes.js';
-import { authRouter } from './authRoutes.js';
-import { bannerRouter } from './bannerRoutes.js';
-import { billRouter } from './billRoutes.js';
-import { bookingRouter } from './bookingRoutes.js';
-import { businessRouter } from './businessRoutes.js';
-import { channelRouter } from './channelRoutes.js';
-import { chatRouter } from './chatRoutes.js';
-import { eventRouter } from './eventRoutes.js';
-import { favoriteRouter } from './favoriteRoutes.js';
-import { galleryRouter } from './galleryRoutes.js';
-import { homeRouter } from './homeRoutes.js';
-import { listingRouter } from './listingRoutes.js';
-import { mediaRouter } from './mediaRoutes.js';
-import { meetRouter } from './meetRoutes.js';
-import { moderationRouter } from './moderationRoutes.js';
-import { notificationRouter } from './notificationRoutes.js';
-import { peopleRouter } from './peopleRoutes.js';
-import { placeRouter } from './placeRoutes.js';
-import { postRouter } from './postRoutes.js';
-import { reportRouter } from './reportRoutes.js';
-import { systemRouter } from './systemRoutes.js';
-import { taxiRouter } from './taxiRoutes.js';
-import { ticketRouter } from './ticketRoutes.js';
-import { tipRouter } from './tipRoutes.js';
+import { Router } from 'express';
+import { addAccountRoutes } from './accountRoutes.js';
+import { addAdRoutes } from './adRoutes.js';
+import { addArticleRoutes } from './articleRoutes.js';
+import { addAuthRoutes } from './authRoutes.js';
+import { addBannerRoutes } from './bannerRoutes.js';
+import { addBillRoutes } from './billRoutes.js';
+import { addBookingRoutes } from './bookingRoutes.js';
+import { addBusinessRoutes } from './businessRoutes.js';
+import { addChannelRoutes } from './channelRoutes.js';
+import { addChatRoutes } from './chatRoutes.js';
+import { addEventRoutes } from './eventRoutes.js';
+import { addFavoriteRoutes } from './favoriteRoutes.js';
+import { addGalleryRoutes } from './galleryRoutes.js';
+import { addHomeRoutes } from './homeRoutes.js';
+import { addListingRoutes } from './listingRoutes.js';
+import { addMediaRoutes } from './mediaRoutes.js';
+import { addMeetRoutes } from './meetRoutes.js';
+import { addModerationRoutes } from './moderationRoutes.js';
+import { addNotificationRoutes } from './notificationRoutes.js';
+import { addPeopleRoutes } from './peopleRoutes.js';
+import { addPlaceRoutes } from './placeRoutes.js';
+import { addPostRoutes } from './postRoutes.js';
+import { addReportRoutes } from './reportRoutes.js';
+import { addSystemRoutes } from './systemRoutes.js';
+import { addTaxiRoutes } from './taxiRoutes.js';
+import { addTicketRoutes } from './ticketRoutes.js';
+import { addTipRoutes } from './tipRoutes.js';
 
-// bannerRouter precedes adRouter, whose /ads/:id would match /ads/banners.
-export const routers = [
-  systemRouter,
-  listingRouter,
-  placeRouter,
-  authRouter,
-  accountRouter,
-  mediaRouter,
-  notificationRouter,
-  favoriteRouter,
-  tipRouter,
-  homeRouter,
-  businessRouter,
-  bookingRouter,
-  taxiRouter,
-  moderationRouter,
-  articleRouter,
-  eventRouter,
-  billRouter,
-  channelRouter,
-  bannerRouter,
-  adRouter,
-  ticketRouter,
-  peopleRouter,
-  postRouter,
-  galleryRouter,
-  meetRouter,
-  chatRouter,
-  reportRouter,
-];
+// One router for all resources: Express spends an event-loop turn on each router that does not match.
+export const router = Router();
+
+addSystemRoutes(router);
+addListingRoutes(router);
+addPlaceRoutes(router);
+addAuthRoutes(router);
+addAccountRoutes(router);
+addMediaRoutes(router);
+addNotificationRoutes(router);
+addFavoriteRoutes(router);
+addTipRoutes(router);
+addHomeRoutes(router);
+addBusinessRoutes(router);
+addBookingRoutes(router);
+addTaxiRoutes(router);
+addModerationRoutes(router);
+addArticleRoutes(router);
+addEventRoutes(router);
+addBillRoutes(router);
+addChannelRoutes(router);
+// Before the ad routes, whose /ads/:id would match /ads/banners.
+addBannerRoutes(router);
+addAdRoutes(router);
+addTicketRoutes(router);
+addPeopleRoutes(router);
+addPostRoutes(router);
+addGalleryRoutes(router);
+addMeetRoutes(router);
+addChatRoutes(router);
+addReportRoutes(router);

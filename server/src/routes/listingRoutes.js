@@ -1,8 +1,7 @@
-import { Router } from 'express';
 import * as controller from '../controllers/listingController.js';
 
-export const listingRouter = Router();
-
-listingRouter.get('/listings', controller.listListings);
-listingRouter.get('/listings/:id', controller.getListing);
-listingRouter.get('/map', controller.listMapMarkers);
+export function addListingRoutes(router) {
+  router.get('/listings', controller.listListings);
+  router.get('/listings/:id', controller.getListing);
+  router.get('/map', controller.listMapMarkers);
+}

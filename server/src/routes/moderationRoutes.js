@@ -1,22 +1,21 @@
-import { Router } from 'express';
 import * as claims from '../controllers/claimController.js';
 import * as listings from '../controllers/listingModerationController.js';
 import { countQueueItems } from '../controllers/moderationQueueController.js';
 
-export const moderationRouter = Router();
+export function addModerationRoutes(router) {
+  router.get('/moderation/counts', countQueueItems);
 
-moderationRouter.get('/moderation/counts', countQueueItems);
+  router.get('/moderation/revisions', listings.listPendingRevisions);
+  router.post('/moderation/revisions/:id/approve', listings.approveRevision);
+  router.post('/moderation/revisions/:id/reject', listings.rejectRevision);
 
-moderationRouter.get('/moderation/revisions', listings.listPendingRevisions);
-moderationRouter.post('/moderation/revisions/:id/approve', listings.approveRevision);
-moderationRouter.post('/moderation/revisions/:id/reject', listings.rejectRevision);
+  router.get('/moderation/claims', claims.listPendingClaims);
+  router.post('/moderation/claims/:id/approve', claims.approveClaim);
+  router.post('/moderation/claims/:id/reject', claims.rejectClaim);
 
-moderationRouter.get('/moderation/claims', claims.listPendingClaims);
-moderationRouter.post('/moderation/claims/:id/approve', claims.approveClaim);
-moderationRouter.post('/moderation/claims/:id/reject', claims.rejectClaim);
-
-moderationRouter.get('/moderation/listings', listings.listOwnerlessListings);
-moderationRouter.post('/moderation/listings', listings.createOwnerlessListing);
-moderationRouter.get('/moderation/listings/:id', listings.getOwnerlessListing);
-moderationRouter.put('/moderation/listings/:id', listings.updateOwnerlessListing);
-moderationRouter.delete('/moderation/listings/:id', listings.deleteOwnerlessListing);
+  router.get('/moderation/listings', listings.listOwnerlessListings);
+  router.post('/moderation/listings', listings.createOwnerlessListing);
+  router.get('/moderation/listings/:id', listings.getOwnerlessListing);
+  router.put('/moderation/listings/:id', listings.updateOwnerlessListing);
+  router.delete('/moderation/listings/:id', listings.deleteOwnerlessListing);
+}

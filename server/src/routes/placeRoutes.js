@@ -1,8 +1,7 @@
-import { Router } from 'express';
 import * as controller from '../controllers/placeController.js';
 
-export const placeRouter = Router();
-
-placeRouter.get('/cities', controller.listCities);
-placeRouter.get('/geocode', controller.geocodeText);
-placeRouter.get('/geocode/reverse', controller.reverseGeocode);
+export function addPlaceRoutes(router) {
+  router.get('/cities', controller.listCities);
+  router.get('/geocode', controller.geocodeText);
+  router.get('/geocode/reverse', controller.reverseGeocode);
+}

@@ -1,13 +1,12 @@
-import { Router } from 'express';
 import * as controller from '../controllers/reportController.js';
 
-export const reportRouter = Router();
-
-reportRouter.post('/reports', controller.createReport);
-reportRouter.get('/moderation/reports', controller.listReports);
-reportRouter.post('/moderation/reports/:id/dismiss', controller.dismissReport);
-reportRouter.post('/moderation/reports/:id/remove', controller.removeReportedContent);
-reportRouter.get('/moderation/suspensions', controller.listSuspensions);
-reportRouter.put('/moderation/suspensions/:id', controller.suspendMember);
-reportRouter.delete('/moderation/suspensions/:id', controller.restoreMember);
-reportRouter.get('/moderation/actions', controller.listModerationActions);
+export function addReportRoutes(router) {
+  router.post('/reports', controller.createReport);
+  router.get('/moderation/reports', controller.listReports);
+  router.post('/moderation/reports/:id/dismiss', controller.dismissReport);
+  router.post('/moderation/reports/:id/remove', controller.removeReportedContent);
+  router.get('/moderation/suspensions', controller.listSuspensions);
+  router.put('/moderation/suspensions/:id', controller.suspendMember);
+  router.delete('/moderation/suspensions/:id', controller.restoreMember);
+  router.get('/moderation/actions', controller.listModerationActions);
+}

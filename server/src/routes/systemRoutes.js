@@ -1,7 +1,6 @@
-import { Router } from 'express';
 import * as controller from '../controllers/systemController.js';
 
-export const systemRouter = Router();
-
-systemRouter.get('/health', controller.getHealth);
-systemRouter.get('/config', controller.getConfig);
+export function addSystemRoutes(router) {
+  router.get('/health', controller.getHealth);
+  router.get('/config', controller.getConfig);
+}

@@ -1,16 +1,15 @@
-import { Router } from 'express';
 import * as controller from '../controllers/ticketController.js';
 import { requireOwner } from '../middleware/ownership.js';
 
-export const ticketRouter = Router();
+export function addTicketRoutes(router) {
+  router.get('/tickets', controller.listTickets);
+  router.post('/tickets', controller.createTicket);
+  router.get('/tickets/:id', requireOwner('tickets'), controller.getTicket);
+  router.post('/tickets/:id/messages', requireOwner('tickets'), controller.addTicketMessage);
+  router.post('/tickets/:id/close', requireOwner('tickets'), controller.closeOwnTicket);
 
-ticketRouter.get('/tickets', controller.listTickets);
-ticketRouter.post('/tickets', controller.createTicket);
-ticketRouter.get('/tickets/:id', requireOwner('tickets'), controller.getTicket);
-ticketRouter.post('/tickets/:id/messages', requireOwner('tickets'), controller.addTicketMessage);
-ticketRouter.post('/tickets/:id/close', requireOwner('tickets'), controller.closeOwnTicket);
-
-ticketRouter.get('/moderation/tickets', controller.listTicketQueue);
-ticketRouter.get('/moderation/tickets/:id', controller.getTicket);
-ticketRouter.post('/moderation/tickets/:id/messages', controller.answerTicket);
-ticketRouter.post('/moderation/tickets/:id/close', controller.closeTicket);
+  router.get('/moderation/tickets', controller.listTicketQueue);
+  router.get('/moderation/tickets/:id', controller.getTicket);
+  router.post('/moderation/tickets/:id/messages', controller.answerTicket);
+  router.post('/moderation/tickets/:id/close', controller.closeTicket);
+}

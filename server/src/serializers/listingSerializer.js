@@ -1,4 +1,3 @@
-import { round } from 'lodash-es';
 import { convertToLira } from '../utils/money.js';
 import { serializePhoto } from './mediaSerializer.js';
 
@@ -24,7 +23,10 @@ function serializeCommonFields(listing, { hours, photoIds }, language) {
     isOnDuty: listing.isOnDuty,
     thumbUrl: serializePhoto(photoIds[0])?.thumbUrl ?? null,
     artwork: listing.artwork,
-    ratingAvg: listing.ratingCount > 0 ? round(listing.ratingSum / listing.ratingCount, 1) : null,
+    ratingAvg:
+      listing.ratingCount > 0
+        ? Math.round((10 * listing.ratingSum) / listing.ratingCount) / 10
+        : null,
     ratingCount: listing.ratingCount,
   };
 }
@@ -62,8 +64,16 @@ export function serializeListing(listing, language) {
   };
 }
 
+function roundCoordinate(degrees) {
+  return Math.round(degrees * 1e6) / 1e6;
+}
+
 export function serializeMapMarker({ listingCount, idSum, latSum, lngSum, category }) {
   const count = Number(listingCount);
-  const marker = { count, lat: round(latSum / count, 6), lng: round(lngSum / count, 6) };
+  const marker = {
+    count,
+    lat: roundCoordinate(latSum / count),
+    lng: roundCoordinate(lngSum / count),
+  };
   return count === 1 ? { ...marker, listingId: idSum, category } : marker;
 }

@@ -1,6 +1,10 @@
 import { db } from '../db.js';
 import { assertFound, InvalidParameterError, NotFoundError } from '../errors.js';
-import { listLiveCells, listNearestListings } from '../models/listingGeoModel.js';
+import {
+  listLeadingMatchCells,
+  listLiveCells,
+  listNearestListings,
+} from '../models/listingGeoModel.js';
 import { listCheapestListings, listRecommendedListings } from '../models/listingListModel.js';
 import { findListing } from '../models/listingModel.js';
 import { searchListings } from '../models/listingSearchModel.js';
@@ -13,6 +17,8 @@ import { coverBounds } from '../utils/quadkeys.js';
 import { addSpellingCorrections, planSearch } from './searchPlanService.js';
 
 const MAX_MARKER_COUNT = 100;
+// From this level on, a viewport is at most about 3 km wide, and a search scans its listings.
+const MIN_SCANNED_LEVEL = 16;
 
 /** Adds `matchingPriceKurus` to a page whose query did not select it. */
 async function addMatchingPrices(page, filters) {
@@ -81,6 +87,9 @@ export function listMapCells({ south, west, north, east, q, category }) {
   const bounds = { south, west, north, east };
   const { level, cells } = coverBounds(bounds, MAX_MARKER_COUNT);
   const search = q?.trim() ? planSearch(q) : undefined;
+  if (search && level < MIN_SCANNED_LEVEL) {
+    return listLeadingMatchCells(db, { category, search }, { bounds, level });
+  }
   if (search || level > MAX_STORED_LEVEL) {
     return listLiveCells(db, { category, search }, { bounds, level });
   }

@@ -10,11 +10,13 @@ import { tokenizeText } from '../utils/searchText.js';
  * @typedef {object} SearchPlan
  * @property {string[]} phrases The normalized names that count as an exact match.
  * @property {string[][]} wordGroups For each query word: the word, then its alternatives.
- * @property {string[]} terms The index terms to read. Together they contain every match.
+ * @property {string[]} terms The index terms to read for the matches that are not exact.
  */
 
 const MAX_WORD_COUNT = 12;
 const MAX_CORRECTION_COUNT = 30;
+const MAX_TERM_COUNT = 6;
+const SELECTIVE_WORD_LENGTH = 4;
 const MIN_KEYWORD_PREFIX_LENGTH = 3;
 // A prefix names a category once it is this share of the keyword: "eczane" of "eczaneler".
 const MIN_KEYWORD_PREFIX_RATIO = 0.55;
@@ -43,20 +45,23 @@ const CATEGORY_TAGS_BY_PREFIX = indexCategoryKeywords();
 
 /**
  * Returns the group whose terms to read. One letter is not indexed as a prefix, and an area name
- * may match a listing's district, which is not indexed either. Of the remaining groups, long
- * words with few alternatives have the fewest index rows.
+ * may match a listing's district, which is not indexed either. Of the remaining groups, the
+ * first word that is not short has the fewest index rows, since names end in generic words.
  */
 export function chooseLeadingGroup(wordGroups) {
   return sortBy(wordGroups, [
     ([word]) => word.length < MIN_PREFIX_LENGTH,
     (alternatives) => alternatives.some(isAreaWord),
     ([word]) => CATEGORY_TAGS_BY_PREFIX.has(word),
-    ([word]) => -word.length,
+    ([word]) => -Math.min(word.length, SELECTIVE_WORD_LENGTH),
   ])[0];
 }
 
 function createPlan(phrases, wordGroups) {
-  const terms = uniq((chooseLeadingGroup(wordGroups) ?? []).map(getWordTerm));
+  const terms = uniq((chooseLeadingGroup(wordGroups) ?? []).map(getWordTerm)).slice(
+    0,
+    MAX_TERM_COUNT,
+  );
   return { phrases, wordGroups, terms };
 }
 

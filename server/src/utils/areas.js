@@ -1,4 +1,4 @@
-import { groupBy, minBy } from 'lodash-es';
+import { groupBy, minBy, uniq } from 'lodash-es';
 import { getDistanceMeters } from './geo.js';
 import { createNearestFinder } from './pointIndex.js';
 import { tokenizeText } from './searchText.js';
@@ -34,6 +34,9 @@ const DISTRICTS_BY_NAME = new Map(
 );
 const MAX_DISTRICT_RADIUS_METERS = 80_000;
 
+// No point of a province is further than this from one of its reference places.
+const CITY_MARGIN_DEGREES = 0.4;
+
 const findNearestPlace = createNearestFinder(REFERENCE_PLACES.filter((place) => place.district));
 
 /** Returns the same ASCII key for every spelling of a name, such as "uskudar". */
@@ -67,4 +70,14 @@ export function findNamedDistrict(name, point) {
   return district && getDistanceMeters(point, district) <= MAX_DISTRICT_RADIUS_METERS
     ? district
     : undefined;
+}
+
+/** Returns the provinces that can overlap `bounds`. */
+export function listCitiesNear({ south, west, north, east }) {
+  const isNear = (value, minimum, maximum) =>
+    value > minimum - CITY_MARGIN_DEGREES && value < maximum + CITY_MARGIN_DEGREES;
+  const places = REFERENCE_PLACES.filter(
+    ({ lat, lng }) => isNear(lat, south, north) && isNear(lng, west, east),
+  );
+  return uniq(places.map((place) => place.city));
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { loadApiDocument } from '../../src/apiDocument.js';
-import { routers } from '../../src/routes/index.js';
+import { router } from '../../src/routes/index.js';
 import { guestApi } from '../support/api.js';
 import { createMember } from '../support/members.js';
 
@@ -42,10 +42,8 @@ describe('OpenAPI operations', () => {
   });
 
   it('describes exactly the routes that the server has', () => {
-    const routes = routers.flatMap((router) =>
-      router.stack.map(
-        ({ route }) => `${Object.keys(route.methods)} ${route.path.replace(/:(\w+)/g, '{$1}')}`,
-      ),
+    const routes = router.stack.map(
+      ({ route }) => `${Object.keys(route.methods)} ${route.path.replace(/:(\w+)/g, '{$1}')}`,
     );
 
     expect(routes.sort()).toEqual(operations.map(({ method, path }) => `${method} ${path}`).sort());

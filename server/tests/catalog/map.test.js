@@ -45,6 +45,12 @@ describe.each([
     expect(await listMarkers({ ...viewport, ...filter })).toMatchObject([{ listingId: hotel.id }]);
   });
 
+  it('omits a match outside the viewport', async () => {
+    await createListing({ name: 'Erguvan Konağı', lat: 41.3 });
+
+    expect(await listMarkers({ ...viewport, q: 'erguvan' })).toEqual([]);
+  });
+
   it('removes a hidden listing from its cluster', async () => {
     const [hiddenListing, visibleListing] = await createListings([{}, {}]);
 
