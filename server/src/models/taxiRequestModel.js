@@ -6,7 +6,7 @@ import { selectListings } from './listingFilters.js';
 import { selectWithListingAndMember } from './listingJoin.js';
 import { selectNearestSummaries } from './listingGeoModel.js';
 
-/** Taxi ranks are few, so the category index is faster here than the quadkeys of a wide radius. */
+/** `area` is `{ origin, radiusMeters, rowCount }`. */
 export function listOperatorsWithin(connection, { isOnDuty, ...area }) {
   const operators = selectListings(connection, 'by_duty', { category: 'taxi' })
     .where({ isOnDuty })

@@ -66,7 +66,7 @@ export async function listListings({ q, cursor, limit, ...filters }) {
     return page;
   }
   const correctedSearch = await addSpellingCorrections(search);
-  return correctedSearch ? fetchListings({ ...filters, search: correctedSearch }, paging) : page;
+  return correctedSearch ? fetchCorrectedListings(correctedSearch, filters, paging) : page;
 }
 
 /** Returns a listing if it is approved, or if `viewer` is its owner or a moderator. */

@@ -12,6 +12,7 @@ const ANSWER_TIMEOUT_MINUTES = 10;
 const MAX_DAYS_AHEAD = 7;
 const SERVICE_RADIUS_METERS = 100_000;
 const NEARBY_RADIUS_METERS = 10_000;
+const MIN_NEARBY_COUNT = 3;
 const MAX_OPERATOR_COUNT = 20;
 // Allows for a device clock that is behind, and for the time spent in the form.
 const PAST_TOLERANCE_MINUTES = 5;
@@ -20,14 +21,14 @@ const PAST_TOLERANCE_MINUTES = 5;
 export async function listOperators(origin) {
   const area = { origin, radiusMeters: SERVICE_RADIUS_METERS, rowCount: MAX_OPERATOR_COUNT };
   const onDuty = await taxiModel.listOperatorsWithin(db, { ...area, isOnDuty: true });
-  // A large city has thousands of imported taxi ranks, so the nearest are looked up first.
+  // Distant operators that take no requests are listed only where few are nearby.
   const nearby = await taxiModel.listOperatorsWithin(db, {
     ...area,
     isOnDuty: false,
     radiusMeters: NEARBY_RADIUS_METERS,
   });
   const offDuty =
-    nearby.length === MAX_OPERATOR_COUNT
+    nearby.length >= MIN_NEARBY_COUNT
       ? nearby
       : await taxiModel.listOperatorsWithin(db, { ...area, isOnDuty: false });
   return [...onDuty, ...offDuty].slice(0, MAX_OPERATOR_COUNT);
