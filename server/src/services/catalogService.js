@@ -46,6 +46,17 @@ async function fetchListings({ sort, ...filters }, paging) {
   return listRecommendedListings(db, filters, paging);
 }
 
+/** If one correction turns several words into a whole name, looser matches are not searched. */
+async function fetchCorrectedListings(search, filters, paging) {
+  if (search.wordGroups.length > 1) {
+    const page = await fetchListings({ ...filters, search: { ...search, terms: [] } }, paging);
+    if (page.items.length > 0) {
+      return page;
+    }
+  }
+  return fetchListings({ ...filters, search }, paging);
+}
+
 function assertOrigin({ sort, lat, lng }) {
   if (sort === 'nearest' && (lat === undefined || lng === undefined)) {
     throw new InvalidParameterError(lat === undefined ? 'lat' : 'lng');
