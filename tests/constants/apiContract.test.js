@@ -1,16 +1,17 @@
-import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import { load } from 'js-yaml';
 import { SUBCATEGORIES } from '../../server/src/constants/categories';
 import { CATEGORIES } from '../../src/constants/categories';
 import { LIMITS, MAX_SEARCH_LENGTH } from '../../src/constants/limits';
 import cityNames from '../../src/locales/en/cities.json';
 
-// The server's loader is an ES module that Jest cannot import.
-const PRINT_DOCUMENT = `
-  import { loadApiDocument } from './server/src/apiDocument.js';
-  console.log(JSON.stringify(loadApiDocument()));`;
-const { schemas } = JSON.parse(
-  execFileSync(process.execPath, ['--input-type=module', '--eval', PRINT_DOCUMENT]),
-).components;
+const SCHEMA_DIRECTORY = 'server/openapi/schemas';
+const schemas = Object.assign(
+  {},
+  ...fs
+    .readdirSync(SCHEMA_DIRECTORY)
+    .map((fileName) => load(fs.readFileSync(`${SCHEMA_DIRECTORY}/${fileName}`, 'utf8'))),
+);
 
 describe('constants shared with the API', () => {
   it.each(Object.entries(LIMITS))('has the limits of schema %s', (schemaName, limits) => {

@@ -5,13 +5,13 @@
     security: []
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/Contact' } } }
+      content: { application/json: { schema: { $ref: '../schemas/accounts.yaml#/Contact' } } }
     responses:
       '200':
         description: OK
         content:
-          { application/json: { schema: { $ref: '#/components/schemas/CodeRequestResult' } } }
-      default: { $ref: '#/components/responses/Error' }
+          { application/json: { schema: { $ref: '../schemas/accounts.yaml#/CodeRequestResult' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /auth/verify:
   post:
@@ -21,20 +21,20 @@
     requestBody:
       required: true
       content:
-        { application/json: { schema: { $ref: '#/components/schemas/ContactVerification' } } }
+        { application/json: { schema: { $ref: '../schemas/accounts.yaml#/ContactVerification' } } }
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/accounts.yaml#/Session' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /auth/sign-out:
   post:
     operationId: signOut
     summary: Revoke the session, its sockets and its push token
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /me:
   get:
@@ -43,25 +43,26 @@
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Account' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/accounts.yaml#/Account' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   patch:
     operationId: updateAccount
     summary: Edit the own profile
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/AccountChanges' } } }
+      content:
+        { application/json: { schema: { $ref: '../schemas/accounts.yaml#/AccountChanges' } } }
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Account' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/accounts.yaml#/Account' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   delete:
     operationId: deleteAccount
     summary: Delete the own account with its content and files, and anonymize its bookings
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /me/badges:
   get:
@@ -70,8 +71,8 @@
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Badges' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/accounts.yaml#/Badges' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /me/export:
   get:
@@ -80,8 +81,9 @@
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/AccountExport' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/accounts.yaml#/AccountExport' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /me/contacts:
   post:
@@ -90,12 +92,12 @@
     requestBody:
       required: true
       content:
-        { application/json: { schema: { $ref: '#/components/schemas/ContactVerification' } } }
+        { application/json: { schema: { $ref: '../schemas/accounts.yaml#/ContactVerification' } } }
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Account' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/accounts.yaml#/Account' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /me/push-token:
   put:
@@ -103,7 +105,8 @@
     summary: Register the push token of this device
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/PushTokenInput' } } }
+      content:
+        { application/json: { schema: { $ref: '../schemas/accounts.yaml#/PushTokenInput' } } }
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }

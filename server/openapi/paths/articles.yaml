@@ -4,24 +4,24 @@
     summary: List articles by topic, news by date, or the answers to a question by relevance
     security: []
     parameters:
-      - $ref: '#/components/parameters/Query'
+      - $ref: '../parameters.yaml#/Query'
       - name: type
         in: query
-        schema: { $ref: '#/components/schemas/ArticleType' }
+        schema: { $ref: '../schemas/articles.yaml#/ArticleType' }
       - name: audience
         in: query
-        schema: { $ref: '#/components/schemas/ArticleAudience' }
+        schema: { $ref: '../schemas/articles.yaml#/ArticleAudience' }
       - name: topic
         in: query
-        schema: { $ref: '#/components/schemas/ArticleTopic' }
-      - $ref: '#/components/parameters/City'
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+        schema: { $ref: '../schemas/articles.yaml#/ArticleTopic' }
+      - $ref: '../parameters.yaml#/City'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/ArticlePage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/articles.yaml#/ArticlePage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /articles/{id}:
   get:
@@ -36,8 +36,8 @@
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Article' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/articles.yaml#/Article' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /city-packs/{city}:
   get:
@@ -48,12 +48,12 @@
       - name: city
         in: path
         required: true
-        schema: { $ref: '#/components/schemas/City' }
+        schema: { $ref: '../schemas/places.yaml#/City' }
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/CityPack' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/articles.yaml#/CityPack' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/articles:
   get:
@@ -61,26 +61,27 @@
     summary: List all articles
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Query'
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Query'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/ArticlePage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/articles.yaml#/ArticlePage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   post:
     operationId: createArticle
     summary: Create an article
     security: [{ moderator: [] }]
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/ArticleInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/articles.yaml#/ArticleInput' } } }
     responses:
       '201':
         description: Created
-        content: { application/json: { schema: { $ref: '#/components/schemas/CreatedResource' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/common.yaml#/CreatedResource' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/articles/{id}:
   get:
@@ -88,30 +89,30 @@
     summary: Get an article for editing
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Article' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/articles.yaml#/Article' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   put:
     operationId: updateArticle
     summary: Replace an article
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/ArticleInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/articles.yaml#/ArticleInput' } } }
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
   delete:
     operationId: deleteArticle
     summary: Delete an article
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }

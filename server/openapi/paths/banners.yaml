@@ -4,12 +4,12 @@
     summary: List at most 10 banners that run today, in a random order
     security: []
     parameters:
-      - $ref: '#/components/parameters/City'
+      - $ref: '../parameters.yaml#/City'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/BannerList' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/banners.yaml#/BannerList' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /ads/banners/{id}/views:
   post:
@@ -17,10 +17,10 @@
     summary: Count a view of a banner
     security: []
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /ads/banners/{id}/taps:
   post:
@@ -28,10 +28,10 @@
     summary: Count a tap on a banner
     security: []
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/banners:
   get:
@@ -39,27 +39,28 @@
     summary: List all banners
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Query'
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Query'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
         content:
-          { application/json: { schema: { $ref: '#/components/schemas/BannerCampaignPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+          { application/json: { schema: { $ref: '../schemas/banners.yaml#/BannerCampaignPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   post:
     operationId: createBanner
     summary: Create a banner
     security: [{ moderator: [] }]
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/BannerInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/banners.yaml#/BannerInput' } } }
     responses:
       '201':
         description: Created
-        content: { application/json: { schema: { $ref: '#/components/schemas/CreatedResource' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/common.yaml#/CreatedResource' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/banners/{id}:
   get:
@@ -67,30 +68,31 @@
     summary: Get a banner for editing
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/BannerCampaign' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/banners.yaml#/BannerCampaign' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   put:
     operationId: updateBanner
     summary: Replace a banner
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/BannerInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/banners.yaml#/BannerInput' } } }
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
   delete:
     operationId: deleteBanner
     summary: Delete a banner
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }

@@ -6,17 +6,17 @@
     parameters:
       - name: kind
         in: query
-        schema: { $ref: '#/components/schemas/ChannelKind' }
+        schema: { $ref: '../schemas/channels.yaml#/ChannelKind' }
       - name: language
         in: query
-        schema: { $ref: '#/components/schemas/ChannelLanguage' }
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+        schema: { $ref: '../schemas/channels.yaml#/ChannelLanguage' }
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/ChannelPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/channels.yaml#/ChannelPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /channels/{id}:
   get:
@@ -24,12 +24,12 @@
     summary: Get a channel
     security: []
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Channel' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/channels.yaml#/Channel' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/channels:
   get:
@@ -37,26 +37,27 @@
     summary: List all channels
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Query'
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Query'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/ChannelPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/channels.yaml#/ChannelPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   post:
     operationId: createChannel
     summary: Create a channel
     security: [{ moderator: [] }]
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/ChannelInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/channels.yaml#/ChannelInput' } } }
     responses:
       '201':
         description: Created
-        content: { application/json: { schema: { $ref: '#/components/schemas/CreatedResource' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/common.yaml#/CreatedResource' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/channels/{id}:
   get:
@@ -64,30 +65,30 @@
     summary: Get a channel for editing
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Channel' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/channels.yaml#/Channel' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   put:
     operationId: updateChannel
     summary: Replace a channel
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/ChannelInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/channels.yaml#/ChannelInput' } } }
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
   delete:
     operationId: deleteChannel
     summary: Delete a channel
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }

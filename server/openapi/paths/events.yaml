@@ -4,18 +4,18 @@
     summary: List the events of a date, or without one those that have not ended
     security: []
     parameters:
-      - $ref: '#/components/parameters/Query'
-      - $ref: '#/components/parameters/City'
+      - $ref: '../parameters.yaml#/Query'
+      - $ref: '../parameters.yaml#/City'
       - name: date
         in: query
-        schema: { $ref: '#/components/schemas/CalendarDate' }
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+        schema: { $ref: '../schemas/events.yaml#/CalendarDate' }
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/EventPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/events.yaml#/EventPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /events/dates:
   get:
@@ -26,7 +26,7 @@
       - name: city
         in: query
         required: true
-        schema: { $ref: '#/components/schemas/City' }
+        schema: { $ref: '../schemas/places.yaml#/City' }
       - name: month
         in: query
         required: true
@@ -34,8 +34,8 @@
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/EventDateList' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/events.yaml#/EventDateList' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /events/{id}:
   get:
@@ -43,12 +43,12 @@
     summary: Get an event
     security: []
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Event' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/events.yaml#/Event' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/events:
   get:
@@ -56,26 +56,27 @@
     summary: List all events
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Query'
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Query'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/EventPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/events.yaml#/EventPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   post:
     operationId: createEvent
     summary: Create an event
     security: [{ moderator: [] }]
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/EventInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/events.yaml#/EventInput' } } }
     responses:
       '201':
         description: Created
-        content: { application/json: { schema: { $ref: '#/components/schemas/CreatedResource' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/common.yaml#/CreatedResource' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/events/{id}:
   get:
@@ -83,30 +84,30 @@
     summary: Get an event for editing
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Event' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/events.yaml#/Event' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   put:
     operationId: updateEvent
     summary: Replace an event
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/EventInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/events.yaml#/EventInput' } } }
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
   delete:
     operationId: deleteEvent
     summary: Delete an event
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }

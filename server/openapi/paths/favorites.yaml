@@ -5,36 +5,40 @@
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/FavoriteKeyList' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/favorites.yaml#/FavoriteKeyList' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /favorites/listings:
   get:
     operationId: listFavoriteListings
     summary: List saved listings, newest first
     parameters:
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
         content:
-          { application/json: { schema: { $ref: '#/components/schemas/FavoriteListingPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+          {
+            application/json:
+              { schema: { $ref: '../schemas/favorites.yaml#/FavoriteListingPage' } },
+          }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /favorites/events:
   get:
     operationId: listFavoriteEvents
     summary: List saved events, newest first
     parameters:
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
         content:
-          { application/json: { schema: { $ref: '#/components/schemas/FavoriteEventPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+          { application/json: { schema: { $ref: '../schemas/events.yaml#/FavoriteEventPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /favorites/{targetType}/{id}:
   put:
@@ -44,11 +48,11 @@
       - name: targetType
         in: path
         required: true
-        schema: { $ref: '#/components/schemas/FavoriteTargetType' }
-      - $ref: '#/components/parameters/Id'
+        schema: { $ref: '../schemas/favorites.yaml#/FavoriteTargetType' }
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
   delete:
     operationId: removeFavorite
     summary: Remove a saved target
@@ -56,11 +60,11 @@
       - name: targetType
         in: path
         required: true
-        schema: { $ref: '#/components/schemas/FavoriteTargetType' }
-      - $ref: '#/components/parameters/Id'
+        schema: { $ref: '../schemas/favorites.yaml#/FavoriteTargetType' }
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /favorites/{targetType}/{id}/seen:
   post:
@@ -70,8 +74,8 @@
       - name: targetType
         in: path
         required: true
-        schema: { $ref: '#/components/schemas/FavoriteTargetType' }
-      - $ref: '#/components/parameters/Id'
+        schema: { $ref: '../schemas/favorites.yaml#/FavoriteTargetType' }
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }

@@ -4,25 +4,27 @@
     summary: List approved photos, newest first
     security: []
     parameters:
-      - $ref: '#/components/parameters/City'
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/City'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/GalleryPhotoPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/gallery.yaml#/GalleryPhotoPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   post:
     operationId: submitGalleryPhoto
     summary: Submit a photo for review
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/GalleryPhotoInput' } } }
+      content:
+        { application/json: { schema: { $ref: '../schemas/gallery.yaml#/GalleryPhotoInput' } } }
     responses:
       '201':
         description: Created
-        content: { application/json: { schema: { $ref: '#/components/schemas/GalleryPhoto' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/gallery.yaml#/GalleryPhoto' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /gallery/{id}:
   get:
@@ -30,33 +32,34 @@
     summary: Get an approved or own photo
     security: []
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/GalleryPhoto' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/gallery.yaml#/GalleryPhoto' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   delete:
     operationId: deleteGalleryPhoto
     summary: Delete an own photo
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /me/gallery:
   get:
     operationId: listOwnGalleryPhotos
     summary: List own photos in every status
     parameters:
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/GalleryPhotoPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/gallery.yaml#/GalleryPhotoPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/gallery:
   get:
@@ -64,13 +67,14 @@
     summary: List pending photos, oldest first
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/GalleryPhotoPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/gallery.yaml#/GalleryPhotoPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/gallery/{id}/approve:
   post:
@@ -78,10 +82,10 @@
     summary: Approve a pending photo
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/gallery/{id}/reject:
   post:
@@ -89,10 +93,10 @@
     summary: Reject a pending photo
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/common.yaml#/ReasonInput' } } }
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }

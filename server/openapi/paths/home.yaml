@@ -7,12 +7,12 @@
       - name: city
         in: query
         required: true
-        schema: { $ref: '#/components/schemas/City' }
+        schema: { $ref: '../schemas/places.yaml#/City' }
       - name: district
         in: query
         schema: { type: string, maxLength: 60 }
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/HomeContent' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/home.yaml#/HomeContent' } } }
+      default: { $ref: '../responses.yaml#/Error' }

@@ -4,18 +4,18 @@
     summary: List approved listings. The nearest order requires lat and lng.
     security: []
     parameters:
-      - $ref: '#/components/parameters/Query'
-      - $ref: '#/components/parameters/City'
+      - $ref: '../parameters.yaml#/Query'
+      - $ref: '../parameters.yaml#/City'
       - name: district
         in: query
         schema: { type: string, maxLength: 60 }
-      - $ref: '#/components/parameters/Category'
+      - $ref: '../parameters.yaml#/Category'
       - name: subcategory
         in: query
-        schema: { $ref: '#/components/schemas/Subcategory' }
+        schema: { $ref: '../schemas/listings.yaml#/Subcategory' }
       - name: priceLevel
         in: query
-        schema: { $ref: '#/components/schemas/PriceLevel' }
+        schema: { $ref: '../schemas/listings.yaml#/PriceLevel' }
       - name: openNow
         in: query
         schema: { type: boolean }
@@ -25,10 +25,10 @@
       - name: from
         in: query
         description: With to, keeps the listings that have a free offer on every night
-        schema: { $ref: '#/components/schemas/BookingDate' }
+        schema: { $ref: '../schemas/bookings.yaml#/BookingDate' }
       - name: to
         in: query
-        schema: { $ref: '#/components/schemas/BookingDate' }
+        schema: { $ref: '../schemas/bookings.yaml#/BookingDate' }
       - name: guests
         in: query
         schema: { type: integer, minimum: 1, maximum: 10 }
@@ -38,28 +38,29 @@
         schema: { type: number, minimum: 1, maximum: 10000000 }
       - name: lat
         in: query
-        schema: { $ref: '#/components/schemas/Latitude' }
+        schema: { $ref: '../schemas/common.yaml#/Latitude' }
       - name: lng
         in: query
-        schema: { $ref: '#/components/schemas/Longitude' }
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+        schema: { $ref: '../schemas/common.yaml#/Longitude' }
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/ListingPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/listings.yaml#/ListingPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   post:
     operationId: submitListing
     summary: Submit a business for review
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/ListingInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/business.yaml#/ListingInput' } } }
     responses:
       '201':
         description: Created
-        content: { application/json: { schema: { $ref: '#/components/schemas/OwnedListing' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/business.yaml#/OwnedListing' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /listings/{id}:
   get:
@@ -67,47 +68,49 @@
     summary: Get a listing. Only its owner and moderators see one that is not approved.
     security: []
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Listing' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/listings.yaml#/Listing' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   put:
     operationId: reviseListing
     summary: Submit an edit of an own listing. Its approved version stays public.
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/ListingInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/business.yaml#/ListingInput' } } }
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/OwnedListing' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/business.yaml#/OwnedListing' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   patch:
     operationId: updateListingAvailability
     summary: Hide or show an own listing, or set a taxi operator's duty
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
       content:
-        { application/json: { schema: { $ref: '#/components/schemas/ListingAvailability' } } }
+        { application/json: { schema: { $ref: '../schemas/business.yaml#/ListingAvailability' } } }
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/OwnedListing' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/business.yaml#/OwnedListing' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   delete:
     operationId: deleteOwnedListing
     summary: Delete an own listing that has never had a booking or taxi request
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /map:
   get:
@@ -118,23 +121,24 @@
       - name: south
         in: query
         required: true
-        schema: { $ref: '#/components/schemas/Latitude' }
+        schema: { $ref: '../schemas/common.yaml#/Latitude' }
       - name: west
         in: query
         required: true
-        schema: { $ref: '#/components/schemas/Longitude' }
+        schema: { $ref: '../schemas/common.yaml#/Longitude' }
       - name: north
         in: query
         required: true
-        schema: { $ref: '#/components/schemas/Latitude' }
+        schema: { $ref: '../schemas/common.yaml#/Latitude' }
       - name: east
         in: query
         required: true
-        schema: { $ref: '#/components/schemas/Longitude' }
-      - $ref: '#/components/parameters/Category'
-      - $ref: '#/components/parameters/Query'
+        schema: { $ref: '../schemas/common.yaml#/Longitude' }
+      - $ref: '../parameters.yaml#/Category'
+      - $ref: '../parameters.yaml#/Query'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/MapMarkerList' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/listings.yaml#/MapMarkerList' } } }
+      default: { $ref: '../responses.yaml#/Error' }

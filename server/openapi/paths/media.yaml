@@ -16,5 +16,5 @@
     responses:
       '201':
         description: Created
-        content: { application/json: { schema: { $ref: '#/components/schemas/Media' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/media.yaml#/Media' } } }
+      default: { $ref: '../responses.yaml#/Error' }

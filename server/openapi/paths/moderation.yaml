@@ -6,8 +6,9 @@
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/QueueCounts' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/moderation.yaml#/QueueCounts' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/revisions:
   get:
@@ -15,14 +16,16 @@
     summary: List new listings and edits that wait for review
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
         content:
-          { application/json: { schema: { $ref: '#/components/schemas/ListingRevisionPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+          {
+            application/json: { schema: { $ref: '../schemas/business.yaml#/ListingRevisionPage' } },
+          }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/revisions/{id}/approve:
   post:
@@ -30,10 +33,10 @@
     summary: Publish a new listing or an edit
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/revisions/{id}/reject:
   post:
@@ -41,13 +44,13 @@
     summary: Reject a new listing or an edit
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/common.yaml#/ReasonInput' } } }
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/claims:
   get:
@@ -55,13 +58,13 @@
     summary: List claims that wait for review
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/ClaimPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/business.yaml#/ClaimPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/claims/{id}/approve:
   post:
@@ -69,10 +72,10 @@
     summary: Make the claimant the listing's owner
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/claims/{id}/reject:
   post:
@@ -80,13 +83,13 @@
     summary: Reject a claim
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/common.yaml#/ReasonInput' } } }
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/listings:
   get:
@@ -94,28 +97,29 @@
     summary: List public listings that have no owner
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Query'
-      - $ref: '#/components/parameters/City'
-      - $ref: '#/components/parameters/Category'
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Query'
+      - $ref: '../parameters.yaml#/City'
+      - $ref: '../parameters.yaml#/Category'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/ListingPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/listings.yaml#/ListingPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   post:
     operationId: createOwnerlessListing
     summary: Publish a listing with no owner
     security: [{ moderator: [] }]
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/ListingInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/business.yaml#/ListingInput' } } }
     responses:
       '201':
         description: Created
-        content: { application/json: { schema: { $ref: '#/components/schemas/CreatedResource' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/common.yaml#/CreatedResource' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/listings/{id}:
   get:
@@ -123,30 +127,31 @@
     summary: Get the editable fields of a listing with no owner
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/ListingDetails' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/business.yaml#/ListingDetails' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   put:
     operationId: updateOwnerlessListing
     summary: Edit a listing with no owner
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/ListingInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/business.yaml#/ListingInput' } } }
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
   delete:
     operationId: deleteOwnerlessListing
     summary: Delete a listing with no owner
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }

@@ -4,12 +4,12 @@
     summary: List the provinces, or search provinces, regions, districts and towns
     security: []
     parameters:
-      - $ref: '#/components/parameters/Query'
+      - $ref: '../parameters.yaml#/Query'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/AreaList' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/places.yaml#/AreaList' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /geocode:
   get:
@@ -17,14 +17,14 @@
     summary: Find places, addresses and listings. Results in city come first.
     security: []
     parameters:
-      - $ref: '#/components/parameters/Query'
-      - $ref: '#/components/parameters/City'
+      - $ref: '../parameters.yaml#/Query'
+      - $ref: '../parameters.yaml#/City'
     responses:
       '200':
         description: OK
         content:
-          { application/json: { schema: { $ref: '#/components/schemas/GeocodeResultList' } } }
-      default: { $ref: '#/components/responses/Error' }
+          { application/json: { schema: { $ref: '../schemas/places.yaml#/GeocodeResultList' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /geocode/reverse:
   get:
@@ -35,13 +35,13 @@
       - name: lat
         in: query
         required: true
-        schema: { $ref: '#/components/schemas/Latitude' }
+        schema: { $ref: '../schemas/common.yaml#/Latitude' }
       - name: lng
         in: query
         required: true
-        schema: { $ref: '#/components/schemas/Longitude' }
+        schema: { $ref: '../schemas/common.yaml#/Longitude' }
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/GeocodeResult' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/places.yaml#/GeocodeResult' } } }
+      default: { $ref: '../responses.yaml#/Error' }

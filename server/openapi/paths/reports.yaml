@@ -4,12 +4,13 @@
     summary: Report content to the moderators
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/ReportInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/reports.yaml#/ReportInput' } } }
     responses:
       '201':
         description: Created
-        content: { application/json: { schema: { $ref: '#/components/schemas/CreatedResource' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/common.yaml#/CreatedResource' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/reports:
   get:
@@ -17,13 +18,13 @@
     summary: List open reports, oldest first
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/ReportPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/reports.yaml#/ReportPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/reports/{id}/dismiss:
   post:
@@ -31,10 +32,10 @@
     summary: Resolve a report without action
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/reports/{id}/remove:
   post:
@@ -42,13 +43,13 @@
     summary: Remove the content and resolve every report about it
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/common.yaml#/ReasonInput' } } }
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/suspensions:
   get:
@@ -56,13 +57,14 @@
     summary: List suspended members
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/SuspensionPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/reports.yaml#/SuspensionPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/suspensions/{id}:
   put:
@@ -70,22 +72,22 @@
     summary: Suspend the member with this id
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/ReasonInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/common.yaml#/ReasonInput' } } }
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
   delete:
     operationId: restoreMember
     summary: Restore the member with this id
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/actions:
   get:
@@ -93,11 +95,13 @@
     summary: List the actions of moderators, newest first
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
         content:
-          { application/json: { schema: { $ref: '#/components/schemas/ModerationActionPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+          {
+            application/json: { schema: { $ref: '../schemas/reports.yaml#/ModerationActionPage' } },
+          }
+      default: { $ref: '../responses.yaml#/Error' }

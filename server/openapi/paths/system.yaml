@@ -6,8 +6,8 @@
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Health' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/common.yaml#/Health' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /config:
   get:
@@ -17,5 +17,5 @@
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/ServerConfig' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/common.yaml#/ServerConfig' } } }
+      default: { $ref: '../responses.yaml#/Error' }

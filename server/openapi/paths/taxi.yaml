@@ -7,16 +7,17 @@
       - name: lat
         in: query
         required: true
-        schema: { $ref: '#/components/schemas/Latitude' }
+        schema: { $ref: '../schemas/common.yaml#/Latitude' }
       - name: lng
         in: query
         required: true
-        schema: { $ref: '#/components/schemas/Longitude' }
+        schema: { $ref: '../schemas/common.yaml#/Longitude' }
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/TaxiOperatorList' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content:
+          { application/json: { schema: { $ref: '../schemas/taxi.yaml#/TaxiOperatorList' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /taxi:
   get:
@@ -25,114 +26,114 @@
     parameters:
       - name: period
         in: query
-        schema: { $ref: '#/components/schemas/RequestPeriod' }
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+        schema: { $ref: '../schemas/bookings.yaml#/RequestPeriod' }
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/TaxiRequestPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/taxi.yaml#/TaxiRequestPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   post:
     operationId: createTaxiRequest
     summary: Send a request to an operator
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/TaxiRequestInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/taxi.yaml#/TaxiRequestInput' } } }
     responses:
       '201':
         description: Created
-        content: { application/json: { schema: { $ref: '#/components/schemas/TaxiRequest' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/taxi.yaml#/TaxiRequest' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /taxi/{id}:
   get:
     operationId: getTaxiRequest
     summary: Get a request as its member or as the operator
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/TaxiRequest' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/taxi.yaml#/TaxiRequest' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /taxi/{id}/accept:
   post:
     operationId: acceptTaxiRequest
     summary: Accept a request as the operator
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/TaxiAcceptance' } } }
+      content: { application/json: { schema: { $ref: '../schemas/taxi.yaml#/TaxiAcceptance' } } }
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/TaxiRequest' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/taxi.yaml#/TaxiRequest' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /taxi/{id}/decline:
   post:
     operationId: declineTaxiRequest
     summary: Decline a request as the operator
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/TaxiRequest' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/taxi.yaml#/TaxiRequest' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /taxi/{id}/arrive:
   post:
     operationId: markTaxiArrived
     summary: Report that the taxi is at the pickup point
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/TaxiRequest' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/taxi.yaml#/TaxiRequest' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /taxi/{id}/finish:
   post:
     operationId: finishTaxiTrip
     summary: Report that the trip is done
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/TaxiRequest' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/taxi.yaml#/TaxiRequest' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /taxi/{id}/cancel:
   post:
     operationId: cancelTaxiRequest
     summary: Cancel a request as its member or as the operator
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/TaxiRequest' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/taxi.yaml#/TaxiRequest' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /listings/{id}/taxi:
   get:
     operationId: listOperatorTaxiRequests
     summary: List the taxi requests of an own listing
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
       - name: period
         in: query
-        schema: { $ref: '#/components/schemas/RequestPeriod' }
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+        schema: { $ref: '../schemas/bookings.yaml#/RequestPeriod' }
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/TaxiRequestPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/taxi.yaml#/TaxiRequestPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }

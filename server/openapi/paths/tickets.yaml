@@ -3,59 +3,60 @@
     operationId: listTickets
     summary: List own tickets, latest activity first
     parameters:
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/TicketPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/tickets.yaml#/TicketPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   post:
     operationId: createTicket
     summary: Open a ticket
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/TicketInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/tickets.yaml#/TicketInput' } } }
     responses:
       '201':
         description: Created
-        content: { application/json: { schema: { $ref: '#/components/schemas/Ticket' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/tickets.yaml#/Ticket' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /tickets/{id}:
   get:
     operationId: getTicket
     summary: Get an own ticket
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Ticket' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/tickets.yaml#/Ticket' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /tickets/{id}/messages:
   post:
     operationId: addTicketMessage
     summary: Add a message to an own ticket
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/TicketMessageInput' } } }
+      content:
+        { application/json: { schema: { $ref: '../schemas/tickets.yaml#/TicketMessageInput' } } }
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /tickets/{id}/close:
   post:
     operationId: closeOwnTicket
     summary: Close an own ticket
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/tickets:
   get:
@@ -66,13 +67,13 @@
       - name: status
         in: query
         schema: { type: string, enum: [open, answered, closed], default: open }
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/TicketPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/tickets.yaml#/TicketPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/tickets/{id}:
   get:
@@ -80,12 +81,12 @@
     summary: Get any ticket
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/Ticket' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/tickets.yaml#/Ticket' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/tickets/{id}/messages:
   post:
@@ -93,13 +94,14 @@
     summary: Answer a ticket
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/TicketMessageInput' } } }
+      content:
+        { application/json: { schema: { $ref: '../schemas/tickets.yaml#/TicketMessageInput' } } }
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /moderation/tickets/{id}/close:
   post:
@@ -107,7 +109,7 @@
     summary: Close a ticket
     security: [{ moderator: [] }]
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }

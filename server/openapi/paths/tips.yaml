@@ -6,36 +6,36 @@
     parameters:
       - name: listingId
         in: query
-        schema: { $ref: '#/components/schemas/Id' }
+        schema: { $ref: '../schemas/common.yaml#/Id' }
       - name: userId
         in: query
-        schema: { $ref: '#/components/schemas/Id' }
-      - $ref: '#/components/parameters/City'
-      - $ref: '#/components/parameters/Cursor'
-      - $ref: '#/components/parameters/Limit'
+        schema: { $ref: '../schemas/common.yaml#/Id' }
+      - $ref: '../parameters.yaml#/City'
+      - $ref: '../parameters.yaml#/Cursor'
+      - $ref: '../parameters.yaml#/Limit'
     responses:
       '200':
         description: OK
-        content: { application/json: { schema: { $ref: '#/components/schemas/TipPage' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/tips.yaml#/TipPage' } } }
+      default: { $ref: '../responses.yaml#/Error' }
   post:
     operationId: createTip
     summary: Write a tip
     requestBody:
       required: true
-      content: { application/json: { schema: { $ref: '#/components/schemas/TipInput' } } }
+      content: { application/json: { schema: { $ref: '../schemas/tips.yaml#/TipInput' } } }
     responses:
       '201':
         description: Created
-        content: { application/json: { schema: { $ref: '#/components/schemas/Tip' } } }
-      default: { $ref: '#/components/responses/Error' }
+        content: { application/json: { schema: { $ref: '../schemas/tips.yaml#/Tip' } } }
+      default: { $ref: '../responses.yaml#/Error' }
 
 /tips/{id}:
   delete:
     operationId: deleteTip
     summary: Delete an own tip
     parameters:
-      - $ref: '#/components/parameters/Id'
+      - $ref: '../parameters.yaml#/Id'
     responses:
-      '204': { $ref: '#/components/responses/NoContent' }
-      default: { $ref: '#/components/responses/Error' }
+      '204': { $ref: '../responses.yaml#/NoContent' }
+      default: { $ref: '../responses.yaml#/Error' }

@@ -28,23 +28,22 @@ Session:
   required: [token, user]
   properties:
     token: { type: string }
-    user: { $ref: '#/components/schemas/Account' }
+    user: { $ref: '#/Account' }
 
 Account:
   type: object
   additionalProperties: false
   required: [id, displayName, email, phone, role, city, language, avatar, notifyChannels, createdAt]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     displayName: { type: string, description: 'Empty until the member sets it' }
     email: { type: string, nullable: true }
     phone: { type: string, nullable: true }
     role: { type: string, enum: [member, business, moderator] }
-    city: { $ref: '#/components/schemas/City' }
-    language: { $ref: '#/components/schemas/Language' }
-    avatar:
-      { anyOf: [{ $ref: '#/components/schemas/Photo' }, { $ref: '#/components/schemas/Null' }] }
-    notifyChannels: { $ref: '#/components/schemas/ChannelToggles' }
+    city: { $ref: 'places.yaml#/City' }
+    language: { $ref: 'common.yaml#/Language' }
+    avatar: { anyOf: [{ $ref: 'media.yaml#/Photo' }, { $ref: 'common.yaml#/Null' }] }
+    notifyChannels: { $ref: 'notifications.yaml#/ChannelToggles' }
     createdAt: { type: string, format: date-time }
 
 AccountChanges:
@@ -53,20 +52,18 @@ AccountChanges:
   additionalProperties: false
   properties:
     displayName: { type: string, minLength: 1, maxLength: 50 }
-    city: { $ref: '#/components/schemas/City' }
-    language: { $ref: '#/components/schemas/Language' }
-    avatarId:
-      { anyOf: [{ $ref: '#/components/schemas/MediaId' }, { $ref: '#/components/schemas/Null' }] }
+    city: { $ref: 'places.yaml#/City' }
+    language: { $ref: 'common.yaml#/Language' }
+    avatarId: { anyOf: [{ $ref: 'media.yaml#/MediaId' }, { $ref: 'common.yaml#/Null' }] }
 
 Author:
   type: object
   additionalProperties: false
   required: [id, displayName, avatar]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     displayName: { type: string }
-    avatar:
-      { anyOf: [{ $ref: '#/components/schemas/Photo' }, { $ref: '#/components/schemas/Null' }] }
+    avatar: { anyOf: [{ $ref: 'media.yaml#/Photo' }, { $ref: 'common.yaml#/Null' }] }
 
 PushTokenInput:
   type: object
@@ -89,4 +86,4 @@ AccountExport:
   required: [exportedAt, account]
   properties:
     exportedAt: { type: string, format: date-time }
-    account: { $ref: '#/components/schemas/Account' }
+    account: { $ref: '#/Account' }

@@ -13,19 +13,14 @@ AdInput:
   properties:
     title: { type: string, minLength: 5, maxLength: 80 }
     description: { type: string, maxLength: 2000 }
-    category: { $ref: '#/components/schemas/AdCategory' }
+    category: { $ref: '#/AdCategory' }
     price: { type: number, minimum: 0, maximum: 100000000, nullable: true }
-    city: { $ref: '#/components/schemas/City' }
+    city: { $ref: 'places.yaml#/City' }
     photoIds:
-      {
-        type: array,
-        maxItems: 8,
-        uniqueItems: true,
-        items: { $ref: '#/components/schemas/MediaId' },
-      }
-    contactMethod: { $ref: '#/components/schemas/AdContactMethod' }
+      { type: array, maxItems: 8, uniqueItems: true, items: { $ref: 'media.yaml#/MediaId' } }
+    contactMethod: { $ref: '#/AdContactMethod' }
     phone: { type: string, maxLength: 30, description: 'Stored only if contactMethod is phone' }
-    clientKey: { $ref: '#/components/schemas/ClientKey' }
+    clientKey: { $ref: 'common.yaml#/ClientKey' }
 
 AdApproval:
   type: object
@@ -59,17 +54,17 @@ Ad:
       expiresAt,
     ]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    userId: { $ref: '#/components/schemas/Id' }
-    author: { $ref: '#/components/schemas/Author' }
+    id: { $ref: 'common.yaml#/Id' }
+    userId: { $ref: 'common.yaml#/Id' }
+    author: { $ref: 'accounts.yaml#/Author' }
     title: { type: string }
     description: { type: string }
-    category: { $ref: '#/components/schemas/AdCategory' }
+    category: { $ref: '#/AdCategory' }
     price: { type: number, nullable: true }
     currency: { type: string, enum: [TRY] }
-    city: { $ref: '#/components/schemas/City' }
-    photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
-    contactMethod: { $ref: '#/components/schemas/AdContactMethod' }
+    city: { $ref: 'places.yaml#/City' }
+    photos: { type: array, items: { $ref: 'media.yaml#/Photo' } }
+    contactMethod: { $ref: '#/AdContactMethod' }
     phone: { type: string, nullable: true }
     status: { type: string, enum: [pending, active, sold, rejected, expired] }
     rejectReason: { type: string, nullable: true }
@@ -83,5 +78,5 @@ AdPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Ad' } }
+    items: { type: array, items: { $ref: '#/Ad' } }
     nextCursor: { type: string, nullable: true }

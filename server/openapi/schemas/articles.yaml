@@ -44,19 +44,18 @@ ArticleSummary:
       publishedAt,
     ]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     slug: { type: string }
-    language: { $ref: '#/components/schemas/Language' }
-    type: { $ref: '#/components/schemas/ArticleType' }
-    topic: { $ref: '#/components/schemas/ArticleTopic' }
+    language: { $ref: 'common.yaml#/Language' }
+    type: { $ref: '#/ArticleType' }
+    topic: { $ref: '#/ArticleTopic' }
     title: { type: string }
     summary: { type: string }
     readingMinutes: { type: integer }
-    city: { anyOf: [{ $ref: '#/components/schemas/City' }, { $ref: '#/components/schemas/Null' }] }
+    city: { anyOf: [{ $ref: 'places.yaml#/City' }, { $ref: 'common.yaml#/Null' }] }
     icon: { type: string, nullable: true }
     artwork: { type: string, nullable: true }
-    photo:
-      { anyOf: [{ $ref: '#/components/schemas/Photo' }, { $ref: '#/components/schemas/Null' }] }
+    photo: { anyOf: [{ $ref: 'media.yaml#/Photo' }, { $ref: 'common.yaml#/Null' }] }
     publishedAt: { type: string, format: date-time }
 
 ArticlePage:
@@ -64,7 +63,7 @@ ArticlePage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/ArticleSummary' } }
+    items: { type: array, items: { $ref: '#/ArticleSummary' } }
     nextCursor: { type: string, nullable: true }
 
 Article:
@@ -92,24 +91,23 @@ Article:
       updatedAt,
     ]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     slug: { type: string }
-    language: { $ref: '#/components/schemas/Language' }
-    type: { $ref: '#/components/schemas/ArticleType' }
-    topic: { $ref: '#/components/schemas/ArticleTopic' }
+    language: { $ref: 'common.yaml#/Language' }
+    type: { $ref: '#/ArticleType' }
+    topic: { $ref: '#/ArticleTopic' }
     title: { type: string }
     summary: { type: string }
     readingMinutes: { type: integer }
-    city: { anyOf: [{ $ref: '#/components/schemas/City' }, { $ref: '#/components/schemas/Null' }] }
+    city: { anyOf: [{ $ref: 'places.yaml#/City' }, { $ref: 'common.yaml#/Null' }] }
     icon: { type: string, nullable: true }
     artwork: { type: string, nullable: true }
-    photo:
-      { anyOf: [{ $ref: '#/components/schemas/Photo' }, { $ref: '#/components/schemas/Null' }] }
+    photo: { anyOf: [{ $ref: 'media.yaml#/Photo' }, { $ref: 'common.yaml#/Null' }] }
     publishedAt: { type: string, format: date-time }
     body: { type: string, description: 'Markdown' }
     tags: { type: array, items: { type: string } }
-    linkedListingIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
-    linkedListings: { type: array, items: { $ref: '#/components/schemas/ListingSummary' } }
+    linkedListingIds: { type: array, items: { $ref: 'common.yaml#/Id' } }
+    linkedListings: { type: array, items: { $ref: 'listings.yaml#/ListingSummary' } }
     updatedAt: { type: string, format: date-time }
 
 ArticleInput:
@@ -124,22 +122,21 @@ ArticleInput:
         pattern: '^[a-z][a-z0-9-]*$',
         description: 'Shared by the translations of an article',
       }
-    language: { $ref: '#/components/schemas/Language' }
-    type: { $ref: '#/components/schemas/ArticleType' }
-    topic: { $ref: '#/components/schemas/ArticleTopic' }
+    language: { $ref: 'common.yaml#/Language' }
+    type: { $ref: '#/ArticleType' }
+    topic: { $ref: '#/ArticleTopic' }
     title: { type: string, minLength: 5, maxLength: 140 }
     summary: { type: string, minLength: 10, maxLength: 400 }
     body: { type: string, minLength: 20, maxLength: 20000 }
     tags: { type: array, maxItems: 30, items: { type: string, minLength: 1, maxLength: 40 } }
-    linkedListingIds: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/Id' } }
-    city: { anyOf: [{ $ref: '#/components/schemas/City' }, { $ref: '#/components/schemas/Null' }] }
-    photoId:
-      { anyOf: [{ $ref: '#/components/schemas/MediaId' }, { $ref: '#/components/schemas/Null' }] }
+    linkedListingIds: { type: array, maxItems: 20, items: { $ref: 'common.yaml#/Id' } }
+    city: { anyOf: [{ $ref: 'places.yaml#/City' }, { $ref: 'common.yaml#/Null' }] }
+    photoId: { anyOf: [{ $ref: 'media.yaml#/MediaId' }, { $ref: 'common.yaml#/Null' }] }
 
 CityPack:
   type: object
   additionalProperties: false
   required: [articles, listings]
   properties:
-    articles: { type: array, items: { $ref: '#/components/schemas/Article' } }
-    listings: { type: array, items: { $ref: '#/components/schemas/Listing' } }
+    articles: { type: array, items: { $ref: '#/Article' } }
+    listings: { type: array, items: { $ref: 'listings.yaml#/Listing' } }

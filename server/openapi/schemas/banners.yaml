@@ -3,11 +3,10 @@ Banner:
   additionalProperties: false
   required: [id, title, photo, listingId, url]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     title: { type: string }
-    photo: { $ref: '#/components/schemas/Photo' }
-    listingId:
-      { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
+    photo: { $ref: 'media.yaml#/Photo' }
+    listingId: { anyOf: [{ $ref: 'common.yaml#/Id' }, { $ref: 'common.yaml#/Null' }] }
     url: { type: string, nullable: true }
 
 BannerList:
@@ -15,20 +14,19 @@ BannerList:
   additionalProperties: false
   required: [items]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Banner' } }
+    items: { type: array, items: { $ref: '#/Banner' } }
 
 BannerCampaign:
   type: object
   additionalProperties: false
   required: [id, title, photo, listingId, url, city, startDate, endDate, viewCount, tapCount]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     title: { type: string }
-    photo: { $ref: '#/components/schemas/Photo' }
-    listingId:
-      { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
+    photo: { $ref: 'media.yaml#/Photo' }
+    listingId: { anyOf: [{ $ref: 'common.yaml#/Id' }, { $ref: 'common.yaml#/Null' }] }
     url: { type: string, nullable: true }
-    city: { anyOf: [{ $ref: '#/components/schemas/City' }, { $ref: '#/components/schemas/Null' }] }
+    city: { anyOf: [{ $ref: 'places.yaml#/City' }, { $ref: 'common.yaml#/Null' }] }
     startDate: { type: string, format: date }
     endDate: { type: string, format: date }
     viewCount: { type: integer }
@@ -39,7 +37,7 @@ BannerCampaignPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/BannerCampaign' } }
+    items: { type: array, items: { $ref: '#/BannerCampaign' } }
     nextCursor: { type: string, nullable: true }
 
 BannerInput:
@@ -48,10 +46,9 @@ BannerInput:
   required: [title, photoId, startDate, endDate]
   properties:
     title: { type: string, minLength: 3, maxLength: 80 }
-    photoId: { $ref: '#/components/schemas/MediaId' }
-    listingId:
-      { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
+    photoId: { $ref: 'media.yaml#/MediaId' }
+    listingId: { anyOf: [{ $ref: 'common.yaml#/Id' }, { $ref: 'common.yaml#/Null' }] }
     url: { type: string, maxLength: 500, nullable: true }
-    city: { anyOf: [{ $ref: '#/components/schemas/City' }, { $ref: '#/components/schemas/Null' }] }
-    startDate: { $ref: '#/components/schemas/CalendarDate' }
-    endDate: { $ref: '#/components/schemas/CalendarDate' }
+    city: { anyOf: [{ $ref: 'places.yaml#/City' }, { $ref: 'common.yaml#/Null' }] }
+    startDate: { $ref: 'events.yaml#/CalendarDate' }
+    endDate: { $ref: 'events.yaml#/CalendarDate' }

@@ -5,9 +5,9 @@ Provider:
   additionalProperties: false
   required: [id, city, utility, name, serviceArea, linkType, url]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    city: { anyOf: [{ $ref: '#/components/schemas/City' }, { $ref: '#/components/schemas/Null' }] }
-    utility: { $ref: '#/components/schemas/Utility' }
+    id: { $ref: 'common.yaml#/Id' }
+    city: { anyOf: [{ $ref: 'places.yaml#/City' }, { $ref: 'common.yaml#/Null' }] }
+    utility: { $ref: '#/Utility' }
     name: { type: string }
     serviceArea: { type: string }
     linkType: { type: string, enum: [payment, website, eDevlet] }
@@ -18,7 +18,7 @@ ProviderPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Provider' } }
+    items: { type: array, items: { $ref: '#/Provider' } }
     nextCursor: { type: string, nullable: true }
 
 ProviderInput:
@@ -26,8 +26,8 @@ ProviderInput:
   additionalProperties: false
   required: [utility, name, serviceArea]
   properties:
-    city: { anyOf: [{ $ref: '#/components/schemas/City' }, { $ref: '#/components/schemas/Null' }] }
-    utility: { $ref: '#/components/schemas/Utility' }
+    city: { anyOf: [{ $ref: 'places.yaml#/City' }, { $ref: 'common.yaml#/Null' }] }
+    utility: { $ref: '#/Utility' }
     name: { type: string, minLength: 2, maxLength: 100 }
     serviceArea: { type: string, minLength: 2, maxLength: 160 }
     serviceAreaTr: { type: string, maxLength: 160, nullable: true }
@@ -40,8 +40,8 @@ BillReminder:
   additionalProperties: false
   required: [id, utility, providerName, subscriberNo, dueDay]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    utility: { $ref: '#/components/schemas/Utility' }
+    id: { $ref: 'common.yaml#/Id' }
+    utility: { $ref: '#/Utility' }
     providerName: { type: string }
     subscriberNo: { type: string }
     dueDay: { type: integer }
@@ -51,14 +51,14 @@ BillReminderList:
   additionalProperties: false
   required: [items]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/BillReminder' } }
+    items: { type: array, items: { $ref: '#/BillReminder' } }
 
 BillReminderInput:
   type: object
   additionalProperties: false
   required: [utility, providerName, subscriberNo, dueDay]
   properties:
-    utility: { $ref: '#/components/schemas/Utility' }
+    utility: { $ref: '#/Utility' }
     providerName: { type: string, minLength: 2, maxLength: 100 }
     subscriberNo: { type: string, minLength: 1, maxLength: 30 }
     dueDay: { type: integer, minimum: 1, maximum: 28 }

@@ -7,8 +7,8 @@ TripPoint:
   additionalProperties: false
   required: [lat, lng, text]
   properties:
-    lat: { $ref: '#/components/schemas/Latitude' }
-    lng: { $ref: '#/components/schemas/Longitude' }
+    lat: { $ref: 'common.yaml#/Latitude' }
+    lng: { $ref: 'common.yaml#/Longitude' }
     text: { type: string, minLength: 1, maxLength: 300 }
 
 MemberContact:
@@ -24,14 +24,14 @@ BookingInput:
   additionalProperties: false
   required: [listingId, from, to, guests]
   properties:
-    listingId: { $ref: '#/components/schemas/Id' }
-    offerId: { $ref: '#/components/schemas/Id' }
-    from: { $ref: '#/components/schemas/BookingDate' }
-    to: { $ref: '#/components/schemas/BookingDate' }
+    listingId: { $ref: 'common.yaml#/Id' }
+    offerId: { $ref: 'common.yaml#/Id' }
+    from: { $ref: '#/BookingDate' }
+    to: { $ref: '#/BookingDate' }
     guests: { type: integer, minimum: 1, maximum: 10 }
     note: { type: string, maxLength: 500 }
-    pickup: { $ref: '#/components/schemas/TripPoint' }
-    clientKey: { $ref: '#/components/schemas/ClientKey' }
+    pickup: { $ref: '#/TripPoint' }
+    clientKey: { $ref: 'common.yaml#/ClientKey' }
 
 BookingCancellation:
   type: object
@@ -70,29 +70,23 @@ Booking:
       createdAt,
     ]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     kind: { type: string, enum: [hotel, housing, rental] }
-    listingId: { $ref: '#/components/schemas/Id' }
-    listing: { $ref: '#/components/schemas/ListingSummary' }
+    listingId: { $ref: 'common.yaml#/Id' }
+    listing: { $ref: 'listings.yaml#/ListingSummary' }
     listingAddress: { type: string, nullable: true }
     listingPhone: { type: string, nullable: true }
-    userId: { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
-    member:
-      { anyOf: [{ $ref: '#/components/schemas/Author' }, { $ref: '#/components/schemas/Null' }] }
-    memberContact:
-      {
-        anyOf:
-          [{ $ref: '#/components/schemas/MemberContact' }, { $ref: '#/components/schemas/Null' }],
-      }
+    userId: { anyOf: [{ $ref: 'common.yaml#/Id' }, { $ref: 'common.yaml#/Null' }] }
+    member: { anyOf: [{ $ref: 'accounts.yaml#/Author' }, { $ref: 'common.yaml#/Null' }] }
+    memberContact: { anyOf: [{ $ref: '#/MemberContact' }, { $ref: 'common.yaml#/Null' }] }
     offerName: { type: string, nullable: true }
     unitPrice: { type: number, nullable: true }
     total: { type: number, nullable: true, description: 'Null if the listing had no offers' }
-    from: { $ref: '#/components/schemas/BookingDate' }
-    to: { $ref: '#/components/schemas/BookingDate' }
+    from: { $ref: '#/BookingDate' }
+    to: { $ref: '#/BookingDate' }
     guests: { type: integer }
     note: { type: string }
-    pickup:
-      { anyOf: [{ $ref: '#/components/schemas/TripPoint' }, { $ref: '#/components/schemas/Null' }] }
+    pickup: { anyOf: [{ $ref: '#/TripPoint' }, { $ref: 'common.yaml#/Null' }] }
     status: { type: string, enum: [requested, confirmed, declined, cancelled, completed] }
     closedBy: { type: string, enum: [member, owner, system, null], nullable: true }
     reason: { type: string, nullable: true }
@@ -106,5 +100,5 @@ BookingPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Booking' } }
+    items: { type: array, items: { $ref: '#/Booking' } }
     nextCursor: { type: string, nullable: true }

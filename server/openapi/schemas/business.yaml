@@ -3,8 +3,8 @@ ListingInput:
   additionalProperties: false
   required: [category, name, city, lat, lng]
   properties:
-    category: { $ref: '#/components/schemas/Category' }
-    subcategory: { $ref: '#/components/schemas/Subcategory' }
+    category: { $ref: 'listings.yaml#/Category' }
+    subcategory: { $ref: 'listings.yaml#/Subcategory' }
     name: { type: string, minLength: 2, maxLength: 160 }
     nameEn: { type: string, maxLength: 160 }
     nameRu: { type: string, maxLength: 160 }
@@ -13,22 +13,17 @@ ListingInput:
     description: { type: string, maxLength: 2000 }
     descriptionTr: { type: string, maxLength: 2000 }
     descriptionRu: { type: string, maxLength: 2000 }
-    city: { $ref: '#/components/schemas/City' }
+    city: { $ref: 'places.yaml#/City' }
     district: { type: string, maxLength: 60, nullable: true }
     address: { type: string, maxLength: 300, description: 'Required from an owner' }
-    lat: { $ref: '#/components/schemas/Latitude' }
-    lng: { $ref: '#/components/schemas/Longitude' }
+    lat: { $ref: 'common.yaml#/Latitude' }
+    lng: { $ref: 'common.yaml#/Longitude' }
     phone: { type: string, maxLength: 30, description: 'Required from an owner' }
     website: { type: string, maxLength: 300 }
-    hours: { type: array, maxItems: 28, items: { $ref: '#/components/schemas/OpeningHours' } }
+    hours: { type: array, maxItems: 28, items: { $ref: 'listings.yaml#/OpeningHours' } }
     priceLevel: { type: integer, minimum: 1, maximum: 4, nullable: true }
     photoIds:
-      {
-        type: array,
-        maxItems: 10,
-        uniqueItems: true,
-        items: { $ref: '#/components/schemas/MediaId' },
-      }
+      { type: array, maxItems: 10, uniqueItems: true, items: { $ref: 'media.yaml#/MediaId' } }
     permitNumber: { type: string, maxLength: 40, description: 'Required from an owner of housing' }
 
 ListingDetails:
@@ -58,8 +53,8 @@ ListingDetails:
       permitNumber,
     ]
   properties:
-    category: { $ref: '#/components/schemas/Category' }
-    subcategory: { $ref: '#/components/schemas/Subcategory' }
+    category: { $ref: 'listings.yaml#/Category' }
+    subcategory: { $ref: 'listings.yaml#/Subcategory' }
     name: { type: string }
     nameEn: { type: string, nullable: true }
     nameRu: { type: string, nullable: true }
@@ -67,16 +62,16 @@ ListingDetails:
     description: { type: string }
     descriptionTr: { type: string, nullable: true }
     descriptionRu: { type: string, nullable: true }
-    city: { $ref: '#/components/schemas/City' }
+    city: { $ref: 'places.yaml#/City' }
     district: { type: string, nullable: true }
     address: { type: string, nullable: true }
-    lat: { $ref: '#/components/schemas/Latitude' }
-    lng: { $ref: '#/components/schemas/Longitude' }
+    lat: { $ref: 'common.yaml#/Latitude' }
+    lng: { $ref: 'common.yaml#/Longitude' }
     phone: { type: string, nullable: true }
     website: { type: string, nullable: true }
-    hours: { type: array, items: { $ref: '#/components/schemas/OpeningHours' } }
+    hours: { type: array, items: { $ref: 'listings.yaml#/OpeningHours' } }
     priceLevel: { type: integer, nullable: true }
-    photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
+    photos: { type: array, items: { $ref: 'media.yaml#/Photo' } }
     permitNumber: { type: string, nullable: true }
 
 OwnedListing:
@@ -84,8 +79,8 @@ OwnedListing:
   additionalProperties: false
   required: [id, status, rejectReason, isPublished, isHidden, isOnDuty, requestCount, details]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    status: { $ref: '#/components/schemas/ListingStatus' }
+    id: { $ref: 'common.yaml#/Id' }
+    status: { $ref: 'listings.yaml#/ListingStatus' }
     rejectReason: { type: string, nullable: true }
     isPublished:
       {
@@ -95,14 +90,14 @@ OwnedListing:
     isHidden: { type: boolean }
     isOnDuty: { type: boolean }
     requestCount: { type: integer, description: 'Unanswered bookings and taxi requests' }
-    details: { $ref: '#/components/schemas/ListingDetails' }
+    details: { $ref: '#/ListingDetails' }
 
 OwnedListingPage:
   type: object
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/OwnedListing' } }
+    items: { type: array, items: { $ref: '#/OwnedListing' } }
     nextCursor: { type: string, nullable: true }
 
 ListingAvailability:
@@ -117,15 +112,11 @@ ListingRevision:
   additionalProperties: false
   required: [id, listingId, owner, details, previousDetails, createdAt]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    listingId: { $ref: '#/components/schemas/Id' }
-    owner: { $ref: '#/components/schemas/Author' }
-    details: { $ref: '#/components/schemas/ListingDetails' }
-    previousDetails:
-      {
-        anyOf:
-          [{ $ref: '#/components/schemas/ListingDetails' }, { $ref: '#/components/schemas/Null' }],
-      }
+    id: { $ref: 'common.yaml#/Id' }
+    listingId: { $ref: 'common.yaml#/Id' }
+    owner: { $ref: 'accounts.yaml#/Author' }
+    details: { $ref: '#/ListingDetails' }
+    previousDetails: { anyOf: [{ $ref: '#/ListingDetails' }, { $ref: 'common.yaml#/Null' }] }
     createdAt: { type: string, format: date-time }
 
 ListingRevisionPage:
@@ -133,7 +124,7 @@ ListingRevisionPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/ListingRevision' } }
+    items: { type: array, items: { $ref: '#/ListingRevision' } }
     nextCursor: { type: string, nullable: true }
 
 ClaimInput:
@@ -149,10 +140,10 @@ Claim:
   additionalProperties: false
   required: [id, listing, listingPhone, claimant, phone, evidence, status, rejectReason, createdAt]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    listing: { $ref: '#/components/schemas/ListingSummary' }
+    id: { $ref: 'common.yaml#/Id' }
+    listing: { $ref: 'listings.yaml#/ListingSummary' }
     listingPhone: { type: string, nullable: true }
-    claimant: { $ref: '#/components/schemas/Author' }
+    claimant: { $ref: 'accounts.yaml#/Author' }
     phone: { type: string }
     evidence: { type: string }
     status: { type: string, enum: [pending, rejected] }
@@ -164,7 +155,7 @@ ClaimPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Claim' } }
+    items: { type: array, items: { $ref: '#/Claim' } }
     nextCursor: { type: string, nullable: true }
 
 OfferInput:
@@ -173,7 +164,7 @@ OfferInput:
   required: [name, capacity, quantity, price]
   properties:
     name: { type: string, minLength: 2, maxLength: 80 }
-    photoId: { $ref: '#/components/schemas/MediaId' }
+    photoId: { $ref: 'media.yaml#/MediaId' }
     capacity: { type: integer, minimum: 1, maximum: 10 }
     quantity: { type: integer, minimum: 1, maximum: 500 }
     price: { type: number, minimum: 1, maximum: 10000000, description: 'Per night or day' }
@@ -183,10 +174,9 @@ Offer:
   additionalProperties: false
   required: [id, name, photo, capacity, quantity, price, isAvailable]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     name: { type: string }
-    photo:
-      { anyOf: [{ $ref: '#/components/schemas/Photo' }, { $ref: '#/components/schemas/Null' }] }
+    photo: { anyOf: [{ $ref: 'media.yaml#/Photo' }, { $ref: 'common.yaml#/Null' }] }
     capacity: { type: integer }
     quantity: { type: integer }
     price: { type: number }
@@ -198,7 +188,7 @@ OfferList:
   additionalProperties: false
   required: [items]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Offer' } }
+    items: { type: array, items: { $ref: '#/Offer' } }
 
 OfferCalendar:
   type: object
@@ -206,13 +196,12 @@ OfferCalendar:
   required: [offerName, blockedDates, bookedDates]
   properties:
     offerName: { type: string }
-    blockedDates: { type: array, items: { $ref: '#/components/schemas/BookingDate' } }
-    bookedDates: { type: array, items: { $ref: '#/components/schemas/BookingDate' } }
+    blockedDates: { type: array, items: { $ref: 'bookings.yaml#/BookingDate' } }
+    bookedDates: { type: array, items: { $ref: 'bookings.yaml#/BookingDate' } }
 
 BlockedDatesInput:
   type: object
   additionalProperties: false
   required: [blockedDates]
   properties:
-    blockedDates:
-      { type: array, maxItems: 1000, items: { $ref: '#/components/schemas/BookingDate' } }
+    blockedDates: { type: array, maxItems: 1000, items: { $ref: 'bookings.yaml#/BookingDate' } }

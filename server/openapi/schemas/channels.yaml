@@ -29,11 +29,11 @@ Channel:
   additionalProperties: false
   required: [id, name, kind, language, genre, streamUrl, pageUrl]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     name: { type: string }
-    kind: { $ref: '#/components/schemas/ChannelKind' }
-    language: { $ref: '#/components/schemas/ChannelLanguage' }
-    genre: { $ref: '#/components/schemas/ChannelGenre' }
+    kind: { $ref: '#/ChannelKind' }
+    language: { $ref: '#/ChannelLanguage' }
+    genre: { $ref: '#/ChannelGenre' }
     streamUrl: { type: string, nullable: true }
     pageUrl: { type: string, description: 'The official player page or website' }
 
@@ -42,7 +42,7 @@ ChannelPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Channel' } }
+    items: { type: array, items: { $ref: '#/Channel' } }
     nextCursor: { type: string, nullable: true }
 
 ChannelInput:
@@ -51,8 +51,8 @@ ChannelInput:
   required: [name, kind, language, genre, pageUrl]
   properties:
     name: { type: string, minLength: 2, maxLength: 80 }
-    kind: { $ref: '#/components/schemas/ChannelKind' }
-    language: { $ref: '#/components/schemas/ChannelLanguage' }
-    genre: { $ref: '#/components/schemas/ChannelGenre' }
+    kind: { $ref: '#/ChannelKind' }
+    language: { $ref: '#/ChannelLanguage' }
+    genre: { $ref: '#/ChannelGenre' }
     streamUrl: { type: string, maxLength: 500, nullable: true }
     pageUrl: { type: string, minLength: 4, maxLength: 500 }

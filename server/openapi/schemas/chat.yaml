@@ -6,14 +6,14 @@ ConversationInput:
   required: [kind, subjectId]
   properties:
     kind: { type: string, enum: [friend, listing, ad], description: 'What subjectId refers to' }
-    subjectId: { $ref: '#/components/schemas/Id' }
+    subjectId: { $ref: 'common.yaml#/Id' }
 
 ConversationSubject:
   type: object
   additionalProperties: false
   required: [id, title]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     title: { type: string }
 
 MessagePreview:
@@ -21,7 +21,7 @@ MessagePreview:
   additionalProperties: false
   required: [kind, text, isOwn]
   properties:
-    kind: { $ref: '#/components/schemas/MessageKind' }
+    kind: { $ref: '#/MessageKind' }
     text: { type: string }
     isOwn: { type: boolean }
 
@@ -30,27 +30,16 @@ Conversation:
   additionalProperties: false
   required: [id, kind, peer, subject, lastMessage, unreadCount, isClosed, activeAt]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     kind:
       {
         type: string,
         enum: [friend, match, listing, ad],
         description: 'In a match, peer is the Meet profile',
       }
-    peer: { $ref: '#/components/schemas/Author' }
-    subject:
-      {
-        anyOf:
-          [
-            { $ref: '#/components/schemas/ConversationSubject' },
-            { $ref: '#/components/schemas/Null' },
-          ],
-      }
-    lastMessage:
-      {
-        anyOf:
-          [{ $ref: '#/components/schemas/MessagePreview' }, { $ref: '#/components/schemas/Null' }],
-      }
+    peer: { $ref: 'accounts.yaml#/Author' }
+    subject: { anyOf: [{ $ref: '#/ConversationSubject' }, { $ref: 'common.yaml#/Null' }] }
+    lastMessage: { anyOf: [{ $ref: '#/MessagePreview' }, { $ref: 'common.yaml#/Null' }] }
     unreadCount: { type: integer }
     isClosed: { type: boolean }
     activeAt: { type: string, format: date-time, nullable: true }
@@ -61,7 +50,7 @@ ConversationPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Conversation' } }
+    items: { type: array, items: { $ref: '#/Conversation' } }
     nextCursor: { type: string, nullable: true }
 
 ReadPositionInput:
@@ -69,7 +58,7 @@ ReadPositionInput:
   additionalProperties: false
   required: [messageId]
   properties:
-    messageId: { $ref: '#/components/schemas/Id' }
+    messageId: { $ref: 'common.yaml#/Id' }
 
 MessageInput:
   type: object
@@ -77,22 +66,21 @@ MessageInput:
   properties:
     kind: { type: string, enum: [text, listing, event], default: text }
     text: { type: string, minLength: 1, maxLength: 2000 }
-    targetId: { $ref: '#/components/schemas/Id' }
-    clientKey: { $ref: '#/components/schemas/ClientKey' }
+    targetId: { $ref: 'common.yaml#/Id' }
+    clientKey: { $ref: 'common.yaml#/ClientKey' }
 
 Message:
   type: object
   additionalProperties: false
   required: [id, conversationId, isOwn, clientKey, kind, text, targetId, createdAt]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    conversationId: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
+    conversationId: { $ref: 'common.yaml#/Id' }
     isOwn: { type: boolean }
     clientKey: { type: string, nullable: true }
-    kind: { $ref: '#/components/schemas/MessageKind' }
+    kind: { $ref: '#/MessageKind' }
     text: { type: string, description: 'For a card, the name of its target' }
-    targetId:
-      { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
+    targetId: { anyOf: [{ $ref: 'common.yaml#/Id' }, { $ref: 'common.yaml#/Null' }] }
     createdAt: { type: string, format: date-time }
 
 MessagePage:
@@ -100,7 +88,7 @@ MessagePage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Message' } }
+    items: { type: array, items: { $ref: '#/Message' } }
     nextCursor: { type: string, nullable: true }
 
 SharedPosition:
@@ -108,8 +96,8 @@ SharedPosition:
   additionalProperties: false
   required: [lat, lng]
   properties:
-    lat: { $ref: '#/components/schemas/Latitude' }
-    lng: { $ref: '#/components/schemas/Longitude' }
+    lat: { $ref: 'common.yaml#/Latitude' }
+    lng: { $ref: 'common.yaml#/Longitude' }
 
 LocationShareInput:
   type: object
@@ -117,8 +105,8 @@ LocationShareInput:
   required: [minutes, lat, lng]
   properties:
     minutes: { type: integer, enum: [15, 60, 480] }
-    lat: { $ref: '#/components/schemas/Latitude' }
-    lng: { $ref: '#/components/schemas/Longitude' }
+    lat: { $ref: 'common.yaml#/Latitude' }
+    lng: { $ref: 'common.yaml#/Longitude' }
 
 LocationShare:
   type: object
@@ -126,10 +114,10 @@ LocationShare:
   required: [id, conversationId, isOwn, lat, lng, updatedAt, expiresAt]
   properties:
     id: { type: string, description: 'Also the id of its message' }
-    conversationId: { $ref: '#/components/schemas/Id' }
+    conversationId: { $ref: 'common.yaml#/Id' }
     isOwn: { type: boolean }
-    lat: { $ref: '#/components/schemas/Latitude' }
-    lng: { $ref: '#/components/schemas/Longitude' }
+    lat: { $ref: 'common.yaml#/Latitude' }
+    lng: { $ref: 'common.yaml#/Longitude' }
     updatedAt: { type: string, format: date-time }
     expiresAt: { type: string, format: date-time }
 
@@ -138,4 +126,4 @@ LocationShareList:
   additionalProperties: false
   required: [items]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/LocationShare' } }
+    items: { type: array, items: { $ref: '#/LocationShare' } }

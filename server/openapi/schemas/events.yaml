@@ -5,12 +5,11 @@ EventSummary:
   additionalProperties: false
   required: [id, title, kind, city, venueListingId, venueName, thumbUrl, startsAt, endsAt]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     title: { type: string }
-    kind: { $ref: '#/components/schemas/EventKind' }
-    city: { $ref: '#/components/schemas/City' }
-    venueListingId:
-      { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
+    kind: { $ref: '#/EventKind' }
+    city: { $ref: 'places.yaml#/City' }
+    venueListingId: { anyOf: [{ $ref: 'common.yaml#/Id' }, { $ref: 'common.yaml#/Null' }] }
     venueName: { type: string }
     thumbUrl: { type: string, nullable: true }
     startsAt: { type: string, format: date-time }
@@ -21,7 +20,7 @@ EventPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/EventSummary' } }
+    items: { type: array, items: { $ref: '#/EventSummary' } }
     nextCursor: { type: string, nullable: true }
 
 Event:
@@ -45,25 +44,19 @@ Event:
       updatedAt,
     ]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     title: { type: string }
-    kind: { $ref: '#/components/schemas/EventKind' }
-    city: { $ref: '#/components/schemas/City' }
-    venueListingId:
-      { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
+    kind: { $ref: '#/EventKind' }
+    city: { $ref: 'places.yaml#/City' }
+    venueListingId: { anyOf: [{ $ref: 'common.yaml#/Id' }, { $ref: 'common.yaml#/Null' }] }
     venueName: { type: string }
     thumbUrl: { type: string, nullable: true }
     startsAt: { type: string, format: date-time }
     endsAt: { type: string, format: date-time }
     description: { type: string }
     locationName: { type: string }
-    photo:
-      { anyOf: [{ $ref: '#/components/schemas/Photo' }, { $ref: '#/components/schemas/Null' }] }
-    venue:
-      {
-        anyOf:
-          [{ $ref: '#/components/schemas/ListingSummary' }, { $ref: '#/components/schemas/Null' }],
-      }
+    photo: { anyOf: [{ $ref: 'media.yaml#/Photo' }, { $ref: 'common.yaml#/Null' }] }
+    venue: { anyOf: [{ $ref: 'listings.yaml#/ListingSummary' }, { $ref: 'common.yaml#/Null' }] }
     updatedAt: { type: string, format: date-time }
 
 CalendarDate: { type: string, format: date, pattern: '^2' }
@@ -73,7 +66,7 @@ EventDateList:
   additionalProperties: false
   required: [items]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/CalendarDate' } }
+    items: { type: array, items: { $ref: '#/CalendarDate' } }
 
 EventInput:
   type: object
@@ -81,15 +74,13 @@ EventInput:
   required: [title, kind, city, description, startsAt, endsAt]
   properties:
     title: { type: string, minLength: 3, maxLength: 120 }
-    kind: { $ref: '#/components/schemas/EventKind' }
-    city: { $ref: '#/components/schemas/City' }
-    venueListingId:
-      { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
+    kind: { $ref: '#/EventKind' }
+    city: { $ref: 'places.yaml#/City' }
+    venueListingId: { anyOf: [{ $ref: 'common.yaml#/Id' }, { $ref: 'common.yaml#/Null' }] }
     locationName:
       { type: string, maxLength: 160, description: 'Shown when there is no venue listing' }
     description: { type: string, minLength: 10, maxLength: 3000 }
-    photoId:
-      { anyOf: [{ $ref: '#/components/schemas/MediaId' }, { $ref: '#/components/schemas/Null' }] }
+    photoId: { anyOf: [{ $ref: 'media.yaml#/MediaId' }, { $ref: 'common.yaml#/Null' }] }
     startsAt: { type: string, format: date-time, pattern: '^2' }
     endsAt: { type: string, format: date-time, pattern: '^2' }
 
@@ -98,14 +89,14 @@ FavoriteEvent:
   additionalProperties: false
   required: [id, hasUpdate, event]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     hasUpdate: { type: boolean }
-    event: { $ref: '#/components/schemas/EventSummary' }
+    event: { $ref: '#/EventSummary' }
 
 FavoriteEventPage:
   type: object
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/FavoriteEvent' } }
+    items: { type: array, items: { $ref: '#/FavoriteEvent' } }
     nextCursor: { type: string, nullable: true }

@@ -5,29 +5,29 @@ FavoriteKey:
   additionalProperties: false
   required: [targetType, targetId]
   properties:
-    targetType: { $ref: '#/components/schemas/FavoriteTargetType' }
-    targetId: { $ref: '#/components/schemas/Id' }
+    targetType: { $ref: '#/FavoriteTargetType' }
+    targetId: { $ref: 'common.yaml#/Id' }
 
 FavoriteKeyList:
   type: object
   additionalProperties: false
   required: [items]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/FavoriteKey' } }
+    items: { type: array, items: { $ref: '#/FavoriteKey' } }
 
 FavoriteListing:
   type: object
   additionalProperties: false
   required: [id, hasUpdate, listing]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     hasUpdate: { type: boolean }
-    listing: { $ref: '#/components/schemas/ListingSummary' }
+    listing: { $ref: 'listings.yaml#/ListingSummary' }
 
 FavoriteListingPage:
   type: object
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/FavoriteListing' } }
+    items: { type: array, items: { $ref: '#/FavoriteListing' } }
     nextCursor: { type: string, nullable: true }

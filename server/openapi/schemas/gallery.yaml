@@ -3,10 +3,10 @@ GalleryPhotoInput:
   additionalProperties: false
   required: [mediaId]
   properties:
-    mediaId: { $ref: '#/components/schemas/MediaId' }
+    mediaId: { $ref: 'media.yaml#/MediaId' }
     caption: { type: string, maxLength: 200 }
-    listingId: { $ref: '#/components/schemas/Id' }
-    city: { $ref: '#/components/schemas/City' }
+    listingId: { $ref: 'common.yaml#/Id' }
+    city: { $ref: 'places.yaml#/City' }
 
 GalleryPhoto:
   type: object
@@ -27,15 +27,14 @@ GalleryPhoto:
       createdAt,
     ]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    userId: { $ref: '#/components/schemas/Id' }
-    author: { $ref: '#/components/schemas/Author' }
+    id: { $ref: 'common.yaml#/Id' }
+    userId: { $ref: 'common.yaml#/Id' }
+    author: { $ref: 'accounts.yaml#/Author' }
     url: { type: string }
     thumbUrl: { type: string }
     caption: { type: string }
-    city: { $ref: '#/components/schemas/City' }
-    listingId:
-      { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
+    city: { $ref: 'places.yaml#/City' }
+    listingId: { anyOf: [{ $ref: 'common.yaml#/Id' }, { $ref: 'common.yaml#/Null' }] }
     listingName: { type: string, nullable: true }
     status: { type: string, enum: [pending, approved, rejected] }
     rejectReason: { type: string, nullable: true }
@@ -46,5 +45,5 @@ GalleryPhotoPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/GalleryPhoto' } }
+    items: { type: array, items: { $ref: '#/GalleryPhoto' } }
     nextCursor: { type: string, nullable: true }

@@ -3,6 +3,6 @@ HomeContent:
   additionalProperties: false
   required: [sights, events, tips]
   properties:
-    sights: { type: array, items: { $ref: '#/components/schemas/ListingSummary' } }
-    events: { type: array, items: { $ref: '#/components/schemas/EventSummary' } }
-    tips: { type: array, items: { $ref: '#/components/schemas/Tip' } }
+    sights: { type: array, items: { $ref: 'listings.yaml#/ListingSummary' } }
+    events: { type: array, items: { $ref: 'events.yaml#/EventSummary' } }
+    tips: { type: array, items: { $ref: 'tips.yaml#/Tip' } }

@@ -88,8 +88,8 @@ OpeningHours:
         maximum: 6,
         description: '0 is Sunday. If close is not after open, it is on the next day.',
       }
-    open: { $ref: '#/components/schemas/TimeOfDay' }
-    close: { $ref: '#/components/schemas/TimeOfDay' }
+    open: { $ref: '#/TimeOfDay' }
+    close: { $ref: '#/TimeOfDay' }
 
 ListingSummary:
   type: object
@@ -115,19 +115,19 @@ ListingSummary:
       ratingCount,
     ]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    category: { $ref: '#/components/schemas/Category' }
-    subcategory: { $ref: '#/components/schemas/Subcategory' }
+    id: { $ref: 'common.yaml#/Id' }
+    category: { $ref: '#/Category' }
+    subcategory: { $ref: '#/Subcategory' }
     name: { type: string, description: 'The Turkish name' }
     displayName: { type: string, description: 'The name in the requested language' }
-    city: { $ref: '#/components/schemas/City' }
+    city: { $ref: 'places.yaml#/City' }
     district: { type: string, nullable: true }
-    lat: { $ref: '#/components/schemas/Latitude' }
-    lng: { $ref: '#/components/schemas/Longitude' }
+    lat: { $ref: 'common.yaml#/Latitude' }
+    lng: { $ref: 'common.yaml#/Longitude' }
     hours:
       {
         type: array,
-        items: { $ref: '#/components/schemas/OpeningHours' },
+        items: { $ref: '#/OpeningHours' },
         nullable: true,
         description: 'Null if unknown',
       }
@@ -144,7 +144,7 @@ ListingPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/ListingSummary' } }
+    items: { type: array, items: { $ref: '#/ListingSummary' } }
     nextCursor: { type: string, nullable: true }
 
 Listing:
@@ -182,19 +182,19 @@ Listing:
       updatedAt,
     ]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    category: { $ref: '#/components/schemas/Category' }
-    subcategory: { $ref: '#/components/schemas/Subcategory' }
+    id: { $ref: 'common.yaml#/Id' }
+    category: { $ref: '#/Category' }
+    subcategory: { $ref: '#/Subcategory' }
     name: { type: string, description: 'The Turkish name' }
     displayName: { type: string, description: 'The name in the requested language' }
-    city: { $ref: '#/components/schemas/City' }
+    city: { $ref: 'places.yaml#/City' }
     district: { type: string, nullable: true }
-    lat: { $ref: '#/components/schemas/Latitude' }
-    lng: { $ref: '#/components/schemas/Longitude' }
+    lat: { $ref: 'common.yaml#/Latitude' }
+    lng: { $ref: 'common.yaml#/Longitude' }
     hours:
       {
         type: array,
-        items: { $ref: '#/components/schemas/OpeningHours' },
+        items: { $ref: '#/OpeningHours' },
         nullable: true,
         description: 'Null if unknown',
       }
@@ -205,8 +205,8 @@ Listing:
     artwork: { type: string, nullable: true, description: 'The name of an illustration in the app' }
     ratingAvg: { type: number, nullable: true }
     ratingCount: { type: integer }
-    ownerId: { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
-    status: { $ref: '#/components/schemas/ListingStatus' }
+    ownerId: { anyOf: [{ $ref: 'common.yaml#/Id' }, { $ref: 'common.yaml#/Null' }] }
+    status: { $ref: '#/ListingStatus' }
     alternativeNames: { type: array, items: { type: string } }
     description: { type: string }
     address: { type: string, nullable: true }
@@ -225,14 +225,14 @@ MapMarker:
   required: [count, lat, lng]
   properties:
     count: { type: integer }
-    lat: { $ref: '#/components/schemas/Latitude' }
-    lng: { $ref: '#/components/schemas/Longitude' }
-    listingId: { $ref: '#/components/schemas/Id' }
-    category: { $ref: '#/components/schemas/Category' }
+    lat: { $ref: 'common.yaml#/Latitude' }
+    lng: { $ref: 'common.yaml#/Longitude' }
+    listingId: { $ref: 'common.yaml#/Id' }
+    category: { $ref: '#/Category' }
 
 MapMarkerList:
   type: object
   additionalProperties: false
   required: [items]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/MapMarker' } }
+    items: { type: array, items: { $ref: '#/MapMarker' } }

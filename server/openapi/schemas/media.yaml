@@ -5,7 +5,7 @@ Photo:
   additionalProperties: false
   required: [id, url, thumbUrl]
   properties:
-    id: { $ref: '#/components/schemas/MediaId' }
+    id: { $ref: '#/MediaId' }
     url: { type: string }
     thumbUrl: { type: string }
 
@@ -14,7 +14,7 @@ Media:
   additionalProperties: false
   required: [id, type, url, thumbUrl, width, height]
   properties:
-    id: { $ref: '#/components/schemas/MediaId' }
+    id: { $ref: '#/MediaId' }
     type: { type: string, enum: [photo, video] }
     url: { type: string }
     thumbUrl: { type: string }

@@ -24,9 +24,9 @@ MeetProfileInput:
   properties:
     displayName: { type: string, minLength: 1, maxLength: 30 }
     age: { type: integer, minimum: 18, maximum: 99 }
-    gender: { $ref: '#/components/schemas/MeetGender' }
-    city: { $ref: '#/components/schemas/City' }
-    purpose: { $ref: '#/components/schemas/MeetPurpose' }
+    gender: { $ref: '#/MeetGender' }
+    city: { $ref: 'places.yaml#/City' }
+    purpose: { $ref: '#/MeetPurpose' }
     interests:
       {
         type: array,
@@ -58,8 +58,8 @@ MeetProfileInput:
               ],
           },
       }
-    photoId: { $ref: '#/components/schemas/MediaId' }
-    preferredGender: { $ref: '#/components/schemas/MeetPreferredGender' }
+    photoId: { $ref: 'media.yaml#/MediaId' }
+    preferredGender: { $ref: '#/MeetPreferredGender' }
     minAge: { type: integer, minimum: 18, maximum: 99 }
     maxAge: { type: integer, minimum: 18, maximum: 99 }
     visible: { type: boolean }
@@ -86,15 +86,15 @@ MeetProfile:
       hasConsented,
     ]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     displayName: { type: string }
     age: { type: integer }
-    city: { $ref: '#/components/schemas/City' }
-    purpose: { $ref: '#/components/schemas/MeetPurpose' }
+    city: { $ref: 'places.yaml#/City' }
+    purpose: { $ref: '#/MeetPurpose' }
     interests: { type: array, items: { type: string } }
-    photo: { $ref: '#/components/schemas/Photo' }
-    gender: { $ref: '#/components/schemas/MeetGender' }
-    preferredGender: { $ref: '#/components/schemas/MeetPreferredGender' }
+    photo: { $ref: 'media.yaml#/Photo' }
+    gender: { $ref: '#/MeetGender' }
+    preferredGender: { $ref: '#/MeetPreferredGender' }
     minAge: { type: integer }
     maxAge: { type: integer }
     visible: { type: boolean }
@@ -105,31 +105,27 @@ MeetProfileResult:
   additionalProperties: false
   required: [profile]
   properties:
-    profile:
-      {
-        anyOf:
-          [{ $ref: '#/components/schemas/MeetProfile' }, { $ref: '#/components/schemas/Null' }],
-      }
+    profile: { anyOf: [{ $ref: '#/MeetProfile' }, { $ref: 'common.yaml#/Null' }] }
 
 MeetCard:
   type: object
   additionalProperties: false
   required: [id, displayName, age, city, purpose, interests, photo]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     displayName: { type: string }
     age: { type: integer }
-    city: { $ref: '#/components/schemas/City' }
-    purpose: { $ref: '#/components/schemas/MeetPurpose' }
+    city: { $ref: 'places.yaml#/City' }
+    purpose: { $ref: '#/MeetPurpose' }
     interests: { type: array, items: { type: string } }
-    photo: { $ref: '#/components/schemas/Photo' }
+    photo: { $ref: 'media.yaml#/Photo' }
 
 MeetCardPage:
   type: object
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/MeetCard' } }
+    items: { type: array, items: { $ref: '#/MeetCard' } }
     nextCursor: { type: string, nullable: true }
 
 SwipeInput:
@@ -137,7 +133,7 @@ SwipeInput:
   additionalProperties: false
   required: [profileId, isLike]
   properties:
-    profileId: { $ref: '#/components/schemas/Id' }
+    profileId: { $ref: 'common.yaml#/Id' }
     isLike: { type: boolean }
 
 SwipeResult:
@@ -152,8 +148,8 @@ Match:
   additionalProperties: false
   required: [conversationId, profile, createdAt]
   properties:
-    conversationId: { $ref: '#/components/schemas/Id' }
-    profile: { $ref: '#/components/schemas/MeetCard' }
+    conversationId: { $ref: 'common.yaml#/Id' }
+    profile: { $ref: '#/MeetCard' }
     createdAt: { type: string, format: date-time }
 
 MatchPage:
@@ -161,5 +157,5 @@ MatchPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Match' } }
+    items: { type: array, items: { $ref: '#/Match' } }
     nextCursor: { type: string, nullable: true }

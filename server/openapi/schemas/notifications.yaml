@@ -16,8 +16,8 @@ Notification:
   additionalProperties: false
   required: [id, topic, type, title, body, link, isRead, createdAt]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    topic: { $ref: '#/components/schemas/NotificationTopic' }
+    id: { $ref: 'common.yaml#/Id' }
+    topic: { $ref: '#/NotificationTopic' }
     type: { type: string }
     title: { type: string }
     body: { type: string }
@@ -30,7 +30,7 @@ NotificationPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+    items: { type: array, items: { $ref: '#/Notification' } }
     nextCursor: { type: string, nullable: true }
 
 NotificationSettings:
@@ -38,14 +38,14 @@ NotificationSettings:
   additionalProperties: false
   required: [availableChannels, topics]
   properties:
-    availableChannels: { type: array, items: { $ref: '#/components/schemas/NotificationChannel' } }
-    topics: { type: object, additionalProperties: { $ref: '#/components/schemas/ChannelToggles' } }
+    availableChannels: { type: array, items: { $ref: '#/NotificationChannel' } }
+    topics: { type: object, additionalProperties: { $ref: '#/ChannelToggles' } }
 
 NotificationToggle:
   type: object
   additionalProperties: false
   required: [topic, channel, isEnabled]
   properties:
-    topic: { $ref: '#/components/schemas/NotificationTopic' }
-    channel: { $ref: '#/components/schemas/NotificationChannel' }
+    topic: { $ref: '#/NotificationTopic' }
+    channel: { $ref: '#/NotificationChannel' }
     isEnabled: { type: boolean }

@@ -10,12 +10,11 @@ Member:
   additionalProperties: false
   required: [id, displayName, avatar, city, friendship, isFollowing]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     displayName: { type: string }
-    avatar:
-      { anyOf: [{ $ref: '#/components/schemas/Photo' }, { $ref: '#/components/schemas/Null' }] }
-    city: { $ref: '#/components/schemas/City' }
-    friendship: { $ref: '#/components/schemas/Friendship' }
+    avatar: { anyOf: [{ $ref: 'media.yaml#/Photo' }, { $ref: 'common.yaml#/Null' }] }
+    city: { $ref: 'places.yaml#/City' }
+    friendship: { $ref: '#/Friendship' }
     isFollowing: { type: boolean }
 
 MemberPage:
@@ -23,7 +22,7 @@ MemberPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Member' } }
+    items: { type: array, items: { $ref: '#/Member' } }
     nextCursor: { type: string, nullable: true }
 
 MemberProfile:
@@ -43,12 +42,11 @@ MemberProfile:
       createdAt,
     ]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     displayName: { type: string }
-    avatar:
-      { anyOf: [{ $ref: '#/components/schemas/Photo' }, { $ref: '#/components/schemas/Null' }] }
-    city: { $ref: '#/components/schemas/City' }
-    friendship: { $ref: '#/components/schemas/Friendship' }
+    avatar: { anyOf: [{ $ref: 'media.yaml#/Photo' }, { $ref: 'common.yaml#/Null' }] }
+    city: { $ref: 'places.yaml#/City' }
+    friendship: { $ref: '#/Friendship' }
     isFollowing: { type: boolean }
     friendCount: { type: integer }
     followerCount: { type: integer }
@@ -60,10 +58,9 @@ Block:
   additionalProperties: false
   required: [id, displayName, avatar, isFromMeet, createdAt]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     displayName: { type: string }
-    avatar:
-      { anyOf: [{ $ref: '#/components/schemas/Photo' }, { $ref: '#/components/schemas/Null' }] }
+    avatar: { anyOf: [{ $ref: 'media.yaml#/Photo' }, { $ref: 'common.yaml#/Null' }] }
     isFromMeet: { type: boolean }
     createdAt: { type: string, format: date-time }
 
@@ -72,5 +69,5 @@ BlockPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Block' } }
+    items: { type: array, items: { $ref: '#/Block' } }
     nextCursor: { type: string, nullable: true }

@@ -93,11 +93,11 @@ Area:
   required: [kind, city, district, name, lat, lng, isPopular]
   properties:
     kind: { type: string, enum: [city, region, district, quarter, town] }
-    city: { $ref: '#/components/schemas/City' }
+    city: { $ref: '#/City' }
     district: { type: string, nullable: true }
     name: { type: string }
-    lat: { $ref: '#/components/schemas/Latitude' }
-    lng: { $ref: '#/components/schemas/Longitude' }
+    lat: { $ref: 'common.yaml#/Latitude' }
+    lng: { $ref: 'common.yaml#/Longitude' }
     isPopular: { type: boolean }
 
 AreaList:
@@ -105,7 +105,7 @@ AreaList:
   additionalProperties: false
   required: [items]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Area' } }
+    items: { type: array, items: { $ref: '#/Area' } }
 
 GeocodeResult:
   type: object
@@ -113,9 +113,9 @@ GeocodeResult:
   required: [text, lat, lng, city, district]
   properties:
     text: { type: string }
-    lat: { $ref: '#/components/schemas/Latitude' }
-    lng: { $ref: '#/components/schemas/Longitude' }
-    city: { $ref: '#/components/schemas/City' }
+    lat: { $ref: 'common.yaml#/Latitude' }
+    lng: { $ref: 'common.yaml#/Longitude' }
+    city: { $ref: '#/City' }
     district: { type: string, nullable: true }
 
 GeocodeResultList:
@@ -123,4 +123,4 @@ GeocodeResultList:
   additionalProperties: false
   required: [items]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/GeocodeResult' } }
+    items: { type: array, items: { $ref: '#/GeocodeResult' } }

@@ -5,10 +5,10 @@ PostInput:
   additionalProperties: false
   properties:
     text: { type: string, maxLength: 2000 }
-    mediaIds: { type: array, maxItems: 10, items: { $ref: '#/components/schemas/MediaId' } }
-    audience: { $ref: '#/components/schemas/PostAudience' }
-    city: { $ref: '#/components/schemas/City' }
-    clientKey: { $ref: '#/components/schemas/ClientKey' }
+    mediaIds: { type: array, maxItems: 10, items: { $ref: 'media.yaml#/MediaId' } }
+    audience: { $ref: '#/PostAudience' }
+    city: { $ref: 'places.yaml#/City' }
+    clientKey: { $ref: 'common.yaml#/ClientKey' }
 
 Post:
   type: object
@@ -16,13 +16,13 @@ Post:
   required:
     [id, userId, author, text, media, audience, city, likeCount, commentCount, isLiked, createdAt]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    userId: { $ref: '#/components/schemas/Id' }
-    author: { $ref: '#/components/schemas/Author' }
+    id: { $ref: 'common.yaml#/Id' }
+    userId: { $ref: 'common.yaml#/Id' }
+    author: { $ref: 'accounts.yaml#/Author' }
     text: { type: string }
-    media: { type: array, items: { $ref: '#/components/schemas/Media' } }
-    audience: { $ref: '#/components/schemas/PostAudience' }
-    city: { anyOf: [{ $ref: '#/components/schemas/City' }, { $ref: '#/components/schemas/Null' }] }
+    media: { type: array, items: { $ref: 'media.yaml#/Media' } }
+    audience: { $ref: '#/PostAudience' }
+    city: { anyOf: [{ $ref: 'places.yaml#/City' }, { $ref: 'common.yaml#/Null' }] }
     likeCount: { type: integer }
     commentCount: { type: integer }
     isLiked: { type: boolean }
@@ -33,7 +33,7 @@ PostPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Post' } }
+    items: { type: array, items: { $ref: '#/Post' } }
     nextCursor: { type: string, nullable: true }
 
 CommentInput:
@@ -48,10 +48,10 @@ Comment:
   additionalProperties: false
   required: [id, postId, userId, author, text, createdAt]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    postId: { $ref: '#/components/schemas/Id' }
-    userId: { $ref: '#/components/schemas/Id' }
-    author: { $ref: '#/components/schemas/Author' }
+    id: { $ref: 'common.yaml#/Id' }
+    postId: { $ref: 'common.yaml#/Id' }
+    userId: { $ref: 'common.yaml#/Id' }
+    author: { $ref: 'accounts.yaml#/Author' }
     text: { type: string }
     createdAt: { type: string, format: date-time }
 
@@ -60,5 +60,5 @@ CommentPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Comment' } }
+    items: { type: array, items: { $ref: '#/Comment' } }
     nextCursor: { type: string, nullable: true }

@@ -11,9 +11,9 @@ ReportInput:
   additionalProperties: false
   required: [targetType, targetId, reason]
   properties:
-    targetType: { $ref: '#/components/schemas/ReportTargetType' }
-    targetId: { $ref: '#/components/schemas/Id' }
-    reason: { $ref: '#/components/schemas/ReportReason' }
+    targetType: { $ref: '#/ReportTargetType' }
+    targetId: { $ref: 'common.yaml#/Id' }
+    reason: { $ref: '#/ReportReason' }
     details: { type: string, maxLength: 500 }
 
 ReportedContent:
@@ -23,7 +23,7 @@ ReportedContent:
   properties:
     title: { type: string, nullable: true }
     text: { type: string, nullable: true }
-    media: { type: array, items: { $ref: '#/components/schemas/Media' } }
+    media: { type: array, items: { $ref: 'media.yaml#/Media' } }
 
 Report:
   type: object
@@ -42,16 +42,15 @@ Report:
       createdAt,
     ]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    targetType: { $ref: '#/components/schemas/ReportTargetType' }
-    targetId: { $ref: '#/components/schemas/Id' }
-    reason: { $ref: '#/components/schemas/ReportReason' }
+    id: { $ref: 'common.yaml#/Id' }
+    targetType: { $ref: '#/ReportTargetType' }
+    targetId: { $ref: 'common.yaml#/Id' }
+    reason: { $ref: '#/ReportReason' }
     details: { type: string, nullable: true }
     reporterName: { type: string, nullable: true }
-    author:
-      { anyOf: [{ $ref: '#/components/schemas/Author' }, { $ref: '#/components/schemas/Null' }] }
+    author: { anyOf: [{ $ref: 'accounts.yaml#/Author' }, { $ref: 'common.yaml#/Null' }] }
     isAuthorSuspended: { type: boolean }
-    content: { $ref: '#/components/schemas/ReportedContent' }
+    content: { $ref: '#/ReportedContent' }
     createdAt: { type: string, format: date-time }
 
 ReportPage:
@@ -59,7 +58,7 @@ ReportPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Report' } }
+    items: { type: array, items: { $ref: '#/Report' } }
     nextCursor: { type: string, nullable: true }
 
 Suspension:
@@ -67,8 +66,8 @@ Suspension:
   additionalProperties: false
   required: [id, member, reason, suspendedAt]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    member: { $ref: '#/components/schemas/Author' }
+    id: { $ref: 'common.yaml#/Id' }
+    member: { $ref: 'accounts.yaml#/Author' }
     reason: { type: string }
     suspendedAt: { type: string, format: date-time }
 
@@ -77,7 +76,7 @@ SuspensionPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Suspension' } }
+    items: { type: array, items: { $ref: '#/Suspension' } }
     nextCursor: { type: string, nullable: true }
 
 ModerationAction:
@@ -85,7 +84,7 @@ ModerationAction:
   additionalProperties: false
   required: [id, moderatorName, action, targetType, targetId, reason, createdAt]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     moderatorName: { type: string, nullable: true }
     action:
       {
@@ -115,5 +114,5 @@ ModerationActionPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/ModerationAction' } }
+    items: { type: array, items: { $ref: '#/ModerationAction' } }
     nextCursor: { type: string, nullable: true }

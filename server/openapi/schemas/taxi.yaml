@@ -3,7 +3,7 @@ TaxiOperator:
   additionalProperties: false
   required: [listing, phone]
   properties:
-    listing: { $ref: '#/components/schemas/ListingSummary' }
+    listing: { $ref: 'listings.yaml#/ListingSummary' }
     phone: { type: string, nullable: true }
 
 TaxiOperatorList:
@@ -11,18 +11,18 @@ TaxiOperatorList:
   additionalProperties: false
   required: [items]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/TaxiOperator' } }
+    items: { type: array, items: { $ref: '#/TaxiOperator' } }
 
 TaxiRequestInput:
   type: object
   additionalProperties: false
   required: [operatorListingId, pickup, dropoff]
   properties:
-    operatorListingId: { $ref: '#/components/schemas/Id' }
-    pickup: { $ref: '#/components/schemas/TripPoint' }
-    dropoff: { $ref: '#/components/schemas/TripPoint' }
+    operatorListingId: { $ref: 'common.yaml#/Id' }
+    pickup: { $ref: 'bookings.yaml#/TripPoint' }
+    dropoff: { $ref: 'bookings.yaml#/TripPoint' }
     when: { type: string, format: date-time, description: 'Omitted for a taxi now' }
-    clientKey: { $ref: '#/components/schemas/ClientKey' }
+    clientKey: { $ref: 'common.yaml#/ClientKey' }
 
 TaxiAcceptance:
   type: object
@@ -65,22 +65,16 @@ TaxiRequest:
       createdAt,
     ]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    operatorListingId: { $ref: '#/components/schemas/Id' }
-    listing: { $ref: '#/components/schemas/ListingSummary' }
+    id: { $ref: 'common.yaml#/Id' }
+    operatorListingId: { $ref: 'common.yaml#/Id' }
+    listing: { $ref: 'listings.yaml#/ListingSummary' }
     listingPhone: { type: string, nullable: true }
-    userId: { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
-    member:
-      { anyOf: [{ $ref: '#/components/schemas/Author' }, { $ref: '#/components/schemas/Null' }] }
+    userId: { anyOf: [{ $ref: 'common.yaml#/Id' }, { $ref: 'common.yaml#/Null' }] }
+    member: { anyOf: [{ $ref: 'accounts.yaml#/Author' }, { $ref: 'common.yaml#/Null' }] }
     memberContact:
-      {
-        anyOf:
-          [{ $ref: '#/components/schemas/MemberContact' }, { $ref: '#/components/schemas/Null' }],
-      }
-    pickup:
-      { anyOf: [{ $ref: '#/components/schemas/TripPoint' }, { $ref: '#/components/schemas/Null' }] }
-    dropoff:
-      { anyOf: [{ $ref: '#/components/schemas/TripPoint' }, { $ref: '#/components/schemas/Null' }] }
+      { anyOf: [{ $ref: 'bookings.yaml#/MemberContact' }, { $ref: 'common.yaml#/Null' }] }
+    pickup: { anyOf: [{ $ref: 'bookings.yaml#/TripPoint' }, { $ref: 'common.yaml#/Null' }] }
+    dropoff: { anyOf: [{ $ref: 'bookings.yaml#/TripPoint' }, { $ref: 'common.yaml#/Null' }] }
     when: { type: string, format: date-time }
     isScheduled: { type: boolean }
     status: { type: string, enum: [sent, accepted, declined, arrived, done, cancelled, expired] }
@@ -98,5 +92,5 @@ TaxiRequestPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/TaxiRequest' } }
+    items: { type: array, items: { $ref: '#/TaxiRequest' } }
     nextCursor: { type: string, nullable: true }

@@ -3,9 +3,9 @@ TicketSummary:
   additionalProperties: false
   required: [id, userId, author, subject, status, lastText, updatedAt]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    userId: { $ref: '#/components/schemas/Id' }
-    author: { $ref: '#/components/schemas/Author' }
+    id: { $ref: 'common.yaml#/Id' }
+    userId: { $ref: 'common.yaml#/Id' }
+    author: { $ref: 'accounts.yaml#/Author' }
     subject: { type: string }
     status: { type: string, enum: [open, answered, closed] }
     lastText: { type: string }
@@ -16,7 +16,7 @@ TicketPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/TicketSummary' } }
+    items: { type: array, items: { $ref: '#/TicketSummary' } }
     nextCursor: { type: string, nullable: true }
 
 TicketMessage:
@@ -24,11 +24,10 @@ TicketMessage:
   additionalProperties: false
   required: [id, from, text, screenshot, at]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
+    id: { $ref: 'common.yaml#/Id' }
     from: { type: string, enum: [member, moderator] }
     text: { type: string }
-    screenshot:
-      { anyOf: [{ $ref: '#/components/schemas/Photo' }, { $ref: '#/components/schemas/Null' }] }
+    screenshot: { anyOf: [{ $ref: 'media.yaml#/Photo' }, { $ref: 'common.yaml#/Null' }] }
     at: { type: string, format: date-time }
 
 Ticket:
@@ -36,14 +35,14 @@ Ticket:
   additionalProperties: false
   required: [id, userId, author, subject, status, lastText, updatedAt, messages]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    userId: { $ref: '#/components/schemas/Id' }
-    author: { $ref: '#/components/schemas/Author' }
+    id: { $ref: 'common.yaml#/Id' }
+    userId: { $ref: 'common.yaml#/Id' }
+    author: { $ref: 'accounts.yaml#/Author' }
     subject: { type: string }
     status: { type: string, enum: [open, answered, closed] }
     lastText: { type: string }
     updatedAt: { type: string, format: date-time }
-    messages: { type: array, items: { $ref: '#/components/schemas/TicketMessage' } }
+    messages: { type: array, items: { $ref: '#/TicketMessage' } }
 
 TicketInput:
   type: object
@@ -52,7 +51,7 @@ TicketInput:
   properties:
     subject: { type: string, minLength: 3, maxLength: 100 }
     text: { type: string, minLength: 10, maxLength: 2000 }
-    screenshotId: { $ref: '#/components/schemas/MediaId' }
+    screenshotId: { $ref: 'media.yaml#/MediaId' }
 
 TicketMessageInput:
   type: object

@@ -4,8 +4,8 @@ TipInput:
   required: [text]
   properties:
     text: { type: string, minLength: 10, maxLength: 500 }
-    listingId: { $ref: '#/components/schemas/Id' }
-    city: { $ref: '#/components/schemas/City' }
+    listingId: { $ref: 'common.yaml#/Id' }
+    city: { $ref: 'places.yaml#/City' }
     rating: { type: integer, minimum: 1, maximum: 5 }
 
 Tip:
@@ -14,16 +14,15 @@ Tip:
   required:
     [id, userId, author, text, rating, isFromBooking, listingId, listingName, city, createdAt]
   properties:
-    id: { $ref: '#/components/schemas/Id' }
-    userId: { $ref: '#/components/schemas/Id' }
-    author: { $ref: '#/components/schemas/Author' }
+    id: { $ref: 'common.yaml#/Id' }
+    userId: { $ref: 'common.yaml#/Id' }
+    author: { $ref: 'accounts.yaml#/Author' }
     text: { type: string }
     rating: { type: integer, nullable: true }
     isFromBooking: { type: boolean }
-    listingId:
-      { anyOf: [{ $ref: '#/components/schemas/Id' }, { $ref: '#/components/schemas/Null' }] }
+    listingId: { anyOf: [{ $ref: 'common.yaml#/Id' }, { $ref: 'common.yaml#/Null' }] }
     listingName: { type: string, nullable: true }
-    city: { anyOf: [{ $ref: '#/components/schemas/City' }, { $ref: '#/components/schemas/Null' }] }
+    city: { anyOf: [{ $ref: 'places.yaml#/City' }, { $ref: 'common.yaml#/Null' }] }
     createdAt: { type: string, format: date-time }
 
 TipPage:
@@ -31,5 +30,5 @@ TipPage:
   additionalProperties: false
   required: [items, nextCursor]
   properties:
-    items: { type: array, items: { $ref: '#/components/schemas/Tip' } }
+    items: { type: array, items: { $ref: '#/Tip' } }
     nextCursor: { type: string, nullable: true }

@@ -1,6 +1,6 @@
+import path from 'node:path';
 import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
-import { loadApiDocument } from '../apiDocument.js';
 import { securityHandlers } from './authentication.js';
 
 /** Trims every string, so that whitespace cannot satisfy a schema's `minLength`. */
@@ -12,7 +12,7 @@ export const parseJsonBody = express.json({
 /** Checks the role, parameters and body of each request against the OpenAPI document. */
 export function createValidator({ validateResponses }) {
   return OpenApiValidator.middleware({
-    apiSpec: loadApiDocument(),
+    apiSpec: path.join(import.meta.dirname, '../../openapi/openapi.yaml'),
     ajvFormats: { mode: 'full' },
     fileUploader: false,
     validateSecurity: { handlers: securityHandlers },

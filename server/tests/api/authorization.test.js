@@ -1,10 +1,10 @@
+import { dereference } from '@apidevtools/json-schema-ref-parser';
 import { describe, expect, it } from 'vitest';
-import { loadApiDocument } from '../../src/apiDocument.js';
 import { router } from '../../src/routes/index.js';
 import { guestApi } from '../support/api.js';
 import { createMember } from '../support/members.js';
 
-const apiDocument = loadApiDocument();
+const apiDocument = await dereference('openapi/openapi.yaml');
 
 const operations = Object.entries(apiDocument.paths).flatMap(([path, operationsByMethod]) =>
   Object.entries(operationsByMethod).map(([method, { security = apiDocument.security }]) => ({
