@@ -1,3 +1,4 @@
+import { createUser } from '../server/tests/support/factories.js';
 import { expect, getButton, getTab, getText, test } from './support/fixtures.js';
 
 test('a guest goes from Home to Hagia Sophia and finds it on the map', async ({
@@ -52,4 +53,25 @@ test('choosing a district narrows the list', async ({ page, openApp }) => {
 
   await expect(getText(page, 'Alanya Castle')).toBeVisible();
   await expect(getText(page, "Hadrian's Gate")).toBeHidden();
+});
+
+test('Home reads its data with at most four API requests', async ({ page, apiUrl, openApp }) => {
+  const paths = [];
+  page.on('request', (request) => {
+    const { origin, pathname } = new URL(request.url());
+    // /health is the connectivity probe, and /dev belongs to the fake push service.
+    if (
+      origin === apiUrl &&
+      request.method() === 'GET' &&
+      !/^\/(health|dev|files)/.test(pathname)
+    ) {
+      paths.push(pathname);
+    }
+  });
+
+  await openApp('/', await createUser());
+  await expect(getText(page, 'Hagia Sophia')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+
+  expect(paths.sort()).toEqual(['/ads/banners', '/home', '/me', '/me/badges']);
 });

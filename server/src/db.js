@@ -3,7 +3,7 @@ import { chunk } from 'lodash-es';
 import knexConfig from '../knexfile.js';
 
 const INSERT_BATCH_SIZE = 2000;
-const CONNECTION_ERROR_CODES = new Set([
+const TEMPORARY_ERROR_CODES = new Set([
   'ECONNREFUSED',
   'ECONNRESET',
   'EPIPE',
@@ -11,6 +11,8 @@ const CONNECTION_ERROR_CODES = new Set([
   'ENOTFOUND',
   'EHOSTUNREACH',
   'ER_CON_COUNT_ERROR',
+  'ER_LOCK_DEADLOCK',
+  'ER_LOCK_WAIT_TIMEOUT',
   'ER_SERVER_SHUTDOWN',
   'PROTOCOL_CONNECTION_LOST',
 ]);
@@ -40,9 +42,10 @@ export function isDuplicateKeyError(error) {
   return error.code === 'ER_DUP_ENTRY';
 }
 
-export function isConnectionError(error) {
+/** Whether the same request can succeed later: MySQL is unreachable, or a lock was not granted. */
+export function isTemporaryError(error) {
   return (
-    CONNECTION_ERROR_CODES.has(error.code) ||
+    TEMPORARY_ERROR_CODES.has(error.code) ||
     error.name === 'KnexTimeoutError' ||
     error.fatal === true
   );

@@ -1,5 +1,5 @@
-import { confirmAction } from '../../modals/ConfirmModal';
-import { useIsOffline } from '../useIsOffline';
+import { confirmAction } from '../modals/ConfirmModal';
+import { useIsOffline } from './useIsOffline';
 
 /** Returns a destructive entry of an overflow menu that asks before it calls `onConfirm`. */
 export function useConfirmedAction({ icon, label, title, message, onConfirm }) {

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StepperRow } from '../components/business/StepperRow';
+import { StepperRow } from '../components/forms/StepperRow';
 import { Button, Card, Sheet } from '../components/ui';
 import { LIMITS } from '../constants/limits';
 import { openModal } from '../stores/modalStore';

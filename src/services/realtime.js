@@ -3,10 +3,13 @@ import { client } from '../api/client';
 import { invalidateResource, queryClient } from './queryClient';
 
 const RECONNECT_DELAY_MS = 5000;
+// Home fetches these at launch, moments before the first connection.
+const LAUNCH_RESOURCES = ['account', 'notifications', 'home', 'banners'];
 
 const subscriptions = new Set();
 let socket = null;
 let reconnectTimer = null;
+let wasInterrupted = false;
 
 /** Subscribes to a server event across sessions, and returns a function that unsubscribes. */
 export function subscribeToEvent(eventName, listener) {
@@ -28,13 +31,21 @@ function dispatchEvent(eventName, payload) {
  * Refetching the account ends the session if it was revoked, which cancels the retry.
  */
 function handleConnectionLoss() {
+  wasInterrupted = true;
   if (!socket.active) {
     invalidateResource('account');
     reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
   }
 }
 
+/** Fetches by REST whatever changed while the socket was not connected. */
+function fetchMissedChanges() {
+  const predicate = ({ queryKey }) => wasInterrupted || !LAUNCH_RESOURCES.includes(queryKey[0]);
+  return queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+}
+
 export function disconnectRealtime() {
+  wasInterrupted = false;
   clearTimeout(reconnectTimer);
   socket?.off().disconnect();
   socket = null;
@@ -49,8 +60,7 @@ export function connectRealtime(token) {
   });
   socket.onAny(dispatchEvent);
   socket.on('resource:changed', ({ resource }) => invalidateResource(resource));
-  // Fetches by REST whatever changed while the socket was not connected.
-  socket.on('connect', () => queryClient.invalidateQueries({}, { cancelRefetch: false }));
+  socket.on('connect', fetchMissedChanges);
   socket.on('connect_error', handleConnectionLoss);
   socket.on('disconnect', handleConnectionLoss);
 }

@@ -33,6 +33,7 @@ jest.mock('expo-video', () => {
 
 jest.mock('socket.io-client', () => ({
   io: jest.fn(() => ({
+    active: true,
     on: jest.fn(),
     onAny: jest.fn(),
     off: jest.fn().mockReturnThis(),

@@ -1,13 +1,7 @@
 import { Cron } from 'croner';
 import { config } from '../config.js';
 import { logger } from '../logger.js';
-import { accountJobs } from './accountJobs.js';
-import { adJobs } from './adJobs.js';
-import { bookingJobs } from './bookingJobs.js';
-import { chatJobs } from './chatJobs.js';
-
-// Every process runs every job, so each job claims its rows with a lock or is idempotent.
-const JOBS = [...accountJobs, ...adJobs, ...bookingJobs, ...chatJobs];
+import { JOBS } from './jobList.js';
 
 async function runJob(job) {
   try {

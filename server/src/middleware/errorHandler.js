@@ -1,4 +1,4 @@
-import { isConnectionError } from '../db.js';
+import { isTemporaryError } from '../db.js';
 import { ApiError, InvalidParameterError, RateLimitError } from '../errors.js';
 import { translateText } from '../i18n.js';
 import { logger } from '../logger.js';
@@ -27,9 +27,7 @@ function convertToApiError(error) {
     return new ApiError(error.status, ERROR_CODES_BY_STATUS[error.status] ?? 'malformedRequest');
   }
   logger.error({ error }, 'Request failed');
-  return isConnectionError(error)
-    ? new ApiError(503, 'unavailable')
-    : new ApiError(500, 'internal');
+  return isTemporaryError(error) ? new ApiError(503, 'unavailable') : new ApiError(500, 'internal');
 }
 
 export function handleError(error, request, response, next) {

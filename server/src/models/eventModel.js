@@ -73,10 +73,6 @@ export function listEventPeriods(connection, { city, startDate, endDate }) {
     .select('startsAt', 'endsAt');
 }
 
-export function findEventSummaries(connection, eventIds) {
-  return selectEvents(connection).whereIn('events.id', eventIds);
-}
-
 export function findEvent(connection, eventId) {
   return selectEvents(connection)
     .select('events.description', 'events.updatedAt')

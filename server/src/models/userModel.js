@@ -24,10 +24,6 @@ export function findUser(connection, userId) {
   return connection('users').where({ id: userId }).first();
 }
 
-export function findUsers(connection, userIds) {
-  return connection('users').whereIn('id', userIds);
-}
-
 /** Locks the user's row, which serializes transactions that enforce a per-user limit. */
 export function lockUser(transaction, userId) {
   return findUser(transaction, userId).forUpdate();

@@ -25,7 +25,7 @@ export const POPULAR_CITIES = [
 ];
 
 export const CITIES = REFERENCE_PLACES.filter((place) => place.kind === 'city');
-export const DISTRICTS = REFERENCE_PLACES.filter((place) => place.kind === 'district');
+const DISTRICTS = REFERENCE_PLACES.filter((place) => place.kind === 'district');
 
 const CITIES_BY_SLUG = new Map(CITIES.map((place) => [place.city, place]));
 const AREA_WORDS = new Set([...CITIES, ...DISTRICTS].flatMap((place) => tokenizeText(place.name)));

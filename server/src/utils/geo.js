@@ -1,6 +1,6 @@
 const METERS_PER_DEGREE = 111_195;
 
-export const TURKEY_BOUNDS = { south: 35.8, west: 25.6, north: 42.2, east: 44.9 };
+const TURKEY_BOUNDS = { south: 35.8, west: 25.6, north: 42.2, east: 44.9 };
 
 export function isInTurkey({ lat, lng }) {
   const { south, west, north, east } = TURKEY_BOUNDS;

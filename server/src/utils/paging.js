@@ -13,7 +13,7 @@ function parseCursor(cursor) {
 }
 
 /** @throws {InvalidParameterError} Unless `cursor` encodes `valueCount` strings or numbers. */
-export function decodeCursor(cursor, valueCount) {
+function decodeCursor(cursor, valueCount) {
   const values = parseCursor(cursor);
   const isValid =
     Array.isArray(values) &&

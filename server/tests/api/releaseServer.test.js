@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createClient } from '../support/api.js';
-import { findFreePort, runScript, startReleaseServer } from '../support/processes.js';
+import { findFreePort } from '../support/ports.js';
+import { runScript, startReleaseServer } from '../support/processes.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 
 describe('release server', () => {

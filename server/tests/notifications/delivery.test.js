@@ -9,7 +9,7 @@ import { advanceTime } from '../support/clock.js';
 import { createBlock } from '../support/factories.js';
 import { createMember } from '../support/members.js';
 import { deliverMessages, sentMessages } from '../support/messages.js';
-import { findFreePort } from '../support/processes.js';
+import { findFreePort } from '../support/ports.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 
 function buildNotification(user, fields) {

@@ -3,7 +3,7 @@ import { connectSocket, waitForEvent } from './api.js';
 import { createFriendship, createMatch, createMeetProfile } from './communityFactories.js';
 import { createMember } from './members.js';
 
-export const POSITION = { lat: 40.9903, lng: 29.0292 };
+const POSITION = { lat: 40.9903, lng: 29.0292 };
 
 export async function createMemberPair() {
   return { anna: await createMember(), deniz: await createMember({ displayName: 'Deniz Aksoy' }) };

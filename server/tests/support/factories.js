@@ -18,7 +18,7 @@ export async function createUser(fields = {}) {
   return { ...user, token: await createSession(db, user.id) };
 }
 
-export function buildListing(fields = {}) {
+function buildListing(fields = {}) {
   return {
     status: 'approved',
     category: 'restaurant',

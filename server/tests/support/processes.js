@@ -3,8 +3,6 @@ import { once } from 'node:events';
 import { expect, onTestFinished, vi } from 'vitest';
 import { findFreePort } from './ports.js';
 
-export { findFreePort };
-
 /** Starts the release entry point as a child process that is killed when the test ends. */
 export async function startReleaseServer(settings = {}) {
   const port = settings.PORT ?? (await findFreePort());

@@ -3,7 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { createClient } from '../support/api.js';
 import { fetchAllPages } from '../support/catalog.js';
 import { createUser } from '../support/factories.js';
-import { findFreePort, runScript, startReleaseServer } from '../support/processes.js';
+import { findFreePort } from '../support/ports.js';
+import { runScript, startReleaseServer } from '../support/processes.js';
 import { startMysql } from '../support/services.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 

@@ -5,7 +5,8 @@ import { connectSocket, createClient, waitForEvent } from '../support/api.js';
 import { createHotel, requestBooking } from '../support/bookingFactories.js';
 import { createFriendship } from '../support/communityFactories.js';
 import { createUser } from '../support/factories.js';
-import { findFreePort, startReleaseServer } from '../support/processes.js';
+import { findFreePort } from '../support/ports.js';
+import { startReleaseServer } from '../support/processes.js';
 import { startRedis } from '../support/services.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 

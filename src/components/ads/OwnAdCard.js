@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOwnAdMenu } from '../../hooks/ads/useOwnAdMenu';
 import { describeAdStatus, formatAdPrice } from '../../utils/adText';
-import { StatusBadge } from '../business/StatusBadge';
-import { Card, Column, IconButton, Row, Text, Touchable } from '../ui';
+import { Card, Column, IconButton, Row, StatusBadge, Text, Touchable } from '../ui';
 import { AdImage } from './AdImage';
 
 export function OwnAdCard({ ad }) {

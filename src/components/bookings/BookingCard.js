@@ -6,8 +6,7 @@ import {
   formatGuestCount,
 } from '../../utils/bookingText';
 import { joinDetails } from '../../utils/format';
-import { StatusBadge } from '../business/StatusBadge';
-import { Row, Text, ThumbnailCard } from '../ui';
+import { Row, StatusBadge, Text, ThumbnailCard } from '../ui';
 
 export function BookingCard({ booking }) {
   const navigation = useNavigation();

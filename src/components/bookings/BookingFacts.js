@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { formatBookingAddress, formatGuestCount } from '../../utils/bookingText';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
-import { Fact } from '../business/Fact';
-import { Row } from '../ui';
+import { Fact, Row } from '../ui';
 
 /** `addressLanguage` overrides the app's language for the address. */
 export function BookingFacts({ booking, addressLanguage }) {

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { describeBookingDates } from '../../utils/bookingText';
 import { formatDateTime } from '../../utils/dates';
-import { StatusBadge } from '../business/StatusBadge';
 import { StatusTimeline } from '../requests/StatusTimeline';
-import { Card, Notice, Row, Text } from '../ui';
+import { Card, Notice, Row, StatusBadge, Text } from '../ui';
 
 const FAILURE_STATUSES = ['declined', 'cancelled'];
 

@@ -6,11 +6,9 @@ import {
   formatGuestCount,
 } from '../../utils/bookingText';
 import { joinDetails } from '../../utils/format';
-import { InsetBox } from '../business/InsetBox';
-import { StatusBadge } from '../business/StatusBadge';
 import { RequesterRow } from '../requests/RequesterRow';
 import { TimeLeftBadge } from '../requests/TimeLeftBadge';
-import { Card, Row, Text, Touchable } from '../ui';
+import { Card, InsetBox, Row, StatusBadge, Text, Touchable } from '../ui';
 import { BookingDecision } from './BookingDecision';
 
 export function IncomingBookingCard({ booking }) {

@@ -5,10 +5,9 @@ import { getListingArtwork } from '../../utils/artwork';
 import { listListingFacts } from '../../utils/listingFacts';
 import { describeListing } from '../../utils/listingText';
 import { WeeklyHours } from '../catalog/WeeklyHours';
-import { PointsMap } from '../location/PointsMap';
-import { Card, Column, Section, Text } from '../ui';
-import { Fact } from './Fact';
-import { PhotoStrip } from './PhotoStrip';
+import { PointsMap } from '../map/PointsMap';
+import { Card, Column, Fact, Section, Text } from '../ui';
+import { PhotoStrip } from '../media/PhotoStrip';
 
 /** Shows every field of ListingDetails, for its owner and for moderators. */
 export function ListingPreview({ details, photoUris = details.photos.map(({ url }) => url) }) {

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWithdrawClaim } from '../../hooks/business/useOwnedListings';
 import { useDeleteAction } from '../../hooks/useDeleteAction';
 import { getListingThumbnail } from '../../utils/artwork';
-import { IconButton, Row, Text, ThumbnailCard } from '../ui';
-import { StatusBadge } from './StatusBadge';
+import { IconButton, Row, StatusBadge, Text, ThumbnailCard } from '../ui';
 
 export function OwnClaimCard({ claim }) {
   const { t } = useTranslation('business');

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { getListingArtwork } from '../../utils/artwork';
 import { describeListing } from '../../utils/listingText';
-import { Badge, Row, Text, ThumbnailCard } from '../ui';
-import { StatusBadge } from './StatusBadge';
+import { Badge, Row, StatusBadge, Text, ThumbnailCard } from '../ui';
 
 export function OwnedListingCard({ listing }) {
   const { t } = useTranslation('business');

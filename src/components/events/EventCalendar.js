@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useEventDates, useEvents } from '../../hooks/events/useEvents';
 import { formatDate, getTurkeyDate } from '../../utils/dates';
-import { HeadedList } from '../guide/HeadedList';
-import { Card, Column, MonthCalendar, SkeletonList, Text } from '../ui';
+import { Card, Column, HeadedList, MonthCalendar, SkeletonList, Text } from '../ui';
 import { EventCard } from './EventCard';
 import { UpcomingEvents } from './UpcomingEvents';
 

@@ -1,4 +1,4 @@
-import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { StackActions, useLinkTo, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
 import { callPhone } from '../../services/externalApps';
@@ -32,7 +32,7 @@ export function MarkdownLink({ href, style, children }) {
     phone: callPhone,
     app: openAppPath,
     // A new screen is pushed, so that Back returns to the article that holds the link.
-    article: (articleId) => navigation.push('Article', { articleId }),
+    article: (articleId) => navigation.dispatch(StackActions.push('Article', { articleId })),
   }[link.type];
   return (
     <Text role="link" style={[style, styles.link]} onPress={() => openTarget(link.target)}>

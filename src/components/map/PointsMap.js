@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../contexts/DeviceContext';
 import { MAP_SPANS } from '../../utils/geo';
-import { MapPin } from '../map/MapPin';
+import { MapPin } from './MapPin';
 
 const MARGIN_FACTOR = 2.2;
 

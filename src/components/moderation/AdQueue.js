@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { describeAd, formatAdPrice } from '../../utils/adText';
 import { formatTimeAgo } from '../../utils/dates';
 import { formatPhone, joinDetails } from '../../utils/format';
-import { Fact } from '../business/Fact';
-import { Badge, Text } from '../ui';
+import { Badge, Fact, Text } from '../ui';
 import { ReviewCard } from './ReviewCard';
 import { ReviewQueue } from './ReviewQueue';
 

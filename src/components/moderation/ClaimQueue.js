@@ -5,9 +5,7 @@ import { formatTimeAgo } from '../../utils/dates';
 import { formatPhone } from '../../utils/format';
 import { describeListing } from '../../utils/listingText';
 import { AuthorRow } from '../account/AuthorRow';
-import { Fact } from '../business/Fact';
-import { InsetBox } from '../business/InsetBox';
-import { IconButton, Row, Text } from '../ui';
+import { Fact, IconButton, InsetBox, Row, Text } from '../ui';
 import { ReviewCard } from './ReviewCard';
 import { ReviewQueue } from './ReviewQueue';
 

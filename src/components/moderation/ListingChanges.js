@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { listExtraPhotos, listListingChanges } from '../../utils/listingFacts';
-import { Fact } from '../business/Fact';
-import { InsetBox } from '../business/InsetBox';
-import { Column, Icon, Row, Text } from '../ui';
+import { Column, Fact, Icon, InsetBox, Row, Text } from '../ui';
 
 function ListingChange({ label, previousValue, value }) {
   const { t } = useTranslation('moderation');

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useReview } from '../../hooks/moderation/useReviewQueue';
-import { PhotoStrip } from '../business/PhotoStrip';
+import { PhotoStrip } from '../media/PhotoStrip';
 import { Card, Column, Row, Text } from '../ui';
 import { ReviewButtons } from './ReviewButtons';
 

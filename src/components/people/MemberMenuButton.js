@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useConfirmedAction } from '../../hooks/people/useConfirmedAction';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useRemoveFriend } from '../../hooks/people/usePeople';
 import { useSafetyActions } from '../../hooks/people/useSafetyActions';
 import { showActions } from '../../modals/ActionsModal';

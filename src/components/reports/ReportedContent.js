@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { openExternalUrl } from '../../services/externalApps';
-import { createThemedStyles, radii } from '../../theme';
 import { AuthorRow } from '../account/AuthorRow';
-import { Column, Icon, Picture, Row, Text, Touchable } from '../ui';
+import { Icon, InsetBox, Picture, Row, Text, Touchable } from '../ui';
 
 /** The copy that was taken when the content was reported. */
 export function ReportedContent({ report: { author, isAuthorSuspended, content } }) {
   const { t } = useTranslation('reports');
-  const styles = useStyles();
 
   return (
-    <Column gap={8} style={styles.quote}>
+    <InsetBox>
       {author && (
         <AuthorRow
           author={author}
@@ -35,12 +33,11 @@ export function ReportedContent({ report: { author, isAuthorSuspended, content }
           ))}
         </Row>
       )}
-    </Column>
+    </InsetBox>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  quote: { padding: 12, borderRadius: radii.control, backgroundColor: colors.background },
+const styles = StyleSheet.create({
   thumbnail: {
     width: 92,
     height: 92,
@@ -49,4 +46,4 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     borderRadius: 10,
   },
-}));
+});

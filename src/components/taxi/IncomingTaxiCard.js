@@ -2,11 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatTimeAgo } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
-import { InsetBox } from '../business/InsetBox';
-import { StatusBadge } from '../business/StatusBadge';
 import { RequesterRow } from '../requests/RequesterRow';
 import { TimeLeftBadge } from '../requests/TimeLeftBadge';
-import { Card, Touchable } from '../ui';
+import { Card, InsetBox, StatusBadge, Touchable } from '../ui';
 import { OperatorActions } from './OperatorActions';
 import { TripRoute } from './TripRoute';
 

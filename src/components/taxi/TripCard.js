@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
-import { InsetBox } from '../business/InsetBox';
-import { StatusBadge } from '../business/StatusBadge';
-import { Card, Column, Row, Text } from '../ui';
+import { Card, Column, InsetBox, Row, StatusBadge, Text } from '../ui';
 import { TripRoute } from './TripRoute';
 
 export function TripCard({ taxiRequest }) {

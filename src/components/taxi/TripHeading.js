@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useCountdown } from '../../hooks/useCountdown';
 import { createThemedStyles } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
-import { StatusBadge } from '../business/StatusBadge';
 import { TimeLeftBadge } from '../requests/TimeLeftBadge';
-import { Column, Row, Text } from '../ui';
+import { Column, Row, StatusBadge, Text } from '../ui';
 
 function ArrivalEstimate({ instant }) {
   const { t } = useTranslation('taxi');

@@ -1,6 +1,6 @@
 import { CATEGORIES } from '../../constants/categories';
 import { accents } from '../../theme';
-import { PointsMap } from '../location/PointsMap';
+import { PointsMap } from '../map/PointsMap';
 
 /** Shows the known points of a trip, or else its operator. */
 export function TripMap({ pickup, dropoff, operator, style }) {

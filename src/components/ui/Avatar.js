@@ -9,8 +9,11 @@ function getInitials(name) {
 }
 
 function getBackgroundColor(name) {
-  const codePointSum = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);
-  return avatarColors[codePointSum % avatarColors.length];
+  const hash = [...name].reduce(
+    (value, character) => (value * 31 + character.codePointAt(0)) % 997,
+    0,
+  );
+  return avatarColors[hash % avatarColors.length];
 }
 
 /** Shows the photo at `url`, or the initials of `name`. */

@@ -13,6 +13,7 @@ const VARIANTS = {
   surface: { background: 'surface', foreground: 'primary' },
   link: { background: 'transparent', foreground: 'primary' },
 };
+const DISABLED_COLORS = { background: 'border', foreground: 'textMuted' };
 
 export function Button({
   label,
@@ -25,14 +26,17 @@ export function Button({
   ...props
 }) {
   const colors = useColors();
-  const { background, foreground } = VARIANTS[variant];
   const isLink = variant === 'link';
+  // A disabled button stays opaque, so that it is readable above a list or a photo.
+  const isGreyedOut = disabled && !isLink;
+  const { background, foreground } = isGreyedOut ? DISABLED_COLORS : VARIANTS[variant];
 
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
+      isDimmed={disabled && isLink}
       style={[
         styles.button,
         isCompact && styles.compact,

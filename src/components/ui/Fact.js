@@ -1,4 +1,5 @@
-import { Column, Text } from '../ui';
+import { Column } from './Column';
+import { Text } from './Text';
 
 /** A value below its label. Without a value, it renders nothing. */
 export function Fact({ label, value, fill }) {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { InlineQueryView, PagedList } from '../ui';
+import { InlineQueryView } from './InlineQueryView';
+import { PagedList } from './PagedList';
 
 /** A PagedList whose `header` stays on screen while its rows load or fail. */
 export function HeadedList({ query, skeleton, empty, ...props }) {

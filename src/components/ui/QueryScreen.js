@@ -1,5 +1,6 @@
-import { QueryView, Screen } from '../ui';
-import { needsFallback } from '../ui/QueryFallback';
+import { QueryView } from './QueryView';
+import { Screen } from './Screen';
+import { needsFallback } from './QueryFallback';
 
 /** QueryView for `children` that render a whole screen. `title` heads the other states. */
 export function QueryScreen({ query, title, children }) {

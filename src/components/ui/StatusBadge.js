@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../ui';
+import { Badge } from './Badge';
 
 const TONES = {
   pending: 'warning',

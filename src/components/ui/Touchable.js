@@ -1,13 +1,13 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 /** A Pressable with the button role that dims while pressed or disabled. */
-export function Touchable({ style, disabled, onPress, ...props }) {
+export function Touchable({ style, disabled, isDimmed = disabled, onPress, ...props }) {
   return (
     <Pressable
       role="button"
       disabled={disabled}
       onPress={() => onPress?.()}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.dimmed]}
       {...props}
     />
   );
@@ -15,5 +15,5 @@ export function Touchable({ style, disabled, onPress, ...props }) {
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.7 },
-  disabled: { opacity: 0.45 },
+  dimmed: { opacity: 0.45 },
 });

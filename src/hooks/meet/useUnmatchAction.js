@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirmedAction } from '../people/useConfirmedAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useDeleteMatch } from './useMeet';
 
 /** Returns the Unmatch entry of an overflow menu. */

@@ -4,7 +4,7 @@ import { blockProfile } from '../../api/meet';
 import { blockMember } from '../../api/people';
 import { showSuccessToast } from '../../services/toast';
 import { useReportAction } from '../useReportAction';
-import { useConfirmedAction } from './useConfirmedAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { BLOCK_RESOURCES } from './usePeople';
 
 /** Returns the Report and Block menu entries for `person`, who is a member or a Meet profile. */

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { AuthorRow } from '../../components/account/AuthorRow';
 import { AdImage } from '../../components/ads/AdImage';
 import { AdMainAction } from '../../components/ads/AdMainAction';
-import { StatusBadge } from '../../components/business/StatusBadge';
 import { PhotoPager } from '../../components/media/PhotoPager';
 import {
   BottomBar,
@@ -14,6 +13,7 @@ import {
   IconButton,
   Notice,
   Row,
+  StatusBadge,
   Text,
 } from '../../components/ui';
 import { useAd } from '../../hooks/ads/useAds';

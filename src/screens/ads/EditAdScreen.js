@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AdForm } from '../../components/ads/AdForm';
-import { QueryScreen } from '../../components/business/QueryScreen';
+import { QueryScreen } from '../../components/ui';
 import { useAd } from '../../hooks/ads/useAds';
 
 export function EditAdScreen({ navigation, route }) {

@@ -5,9 +5,8 @@ import { BookingStatusCard } from '../../components/bookings/BookingStatusCard';
 import { CancelBookingButton } from '../../components/bookings/CancelBookingButton';
 import { MemberBookingActions } from '../../components/bookings/MemberBookingActions';
 import { PriceBreakdown } from '../../components/bookings/PriceBreakdown';
-import { Fact } from '../../components/business/Fact';
 import { CounterpartCard } from '../../components/requests/CounterpartCard';
-import { Card, QueryView, Screen, ScrollContent, SkeletonList } from '../../components/ui';
+import { Card, Fact, QueryView, Screen, ScrollContent, SkeletonList } from '../../components/ui';
 import { useBooking } from '../../hooks/bookings/useBookings';
 import { useMember } from '../../stores/sessionStore';
 

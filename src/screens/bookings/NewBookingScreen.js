@@ -4,9 +4,8 @@ import { StyleSheet } from 'react-native';
 import { BarSummary } from '../../components/bookings/BarSummary';
 import { OfferField } from '../../components/bookings/OfferField';
 import { PriceBreakdown } from '../../components/bookings/PriceBreakdown';
-import { QueryScreen } from '../../components/business/QueryScreen';
-import { StepperRow } from '../../components/business/StepperRow';
-import { LocationField } from '../../components/location/LocationField';
+import { StepperRow } from '../../components/forms/StepperRow';
+import { LocationField } from '../../components/map/LocationField';
 import {
   Card,
   Column,
@@ -15,6 +14,7 @@ import {
   FormTextField,
   InlineQueryView,
   Notice,
+  QueryScreen,
   Row,
   SkeletonList,
 } from '../../components/ui';

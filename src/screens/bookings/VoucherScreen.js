@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BookingFacts } from '../../components/bookings/BookingFacts';
-import { Fact } from '../../components/business/Fact';
-import { StatusBadge } from '../../components/business/StatusBadge';
 import {
   Card,
+  Fact,
   Notice,
   Picture,
   QueryView,
@@ -12,6 +11,7 @@ import {
   Screen,
   ScrollContent,
   SkeletonList,
+  StatusBadge,
   Text,
 } from '../../components/ui';
 import { useBooking } from '../../hooks/bookings/useBookings';

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PhoneField } from '../../components/business/PhoneField';
+import { PhoneField } from '../../components/forms/PhoneField';
 import { ListingRow } from '../../components/catalog/ListingRow';
 import { Card, FormScreen, FormTextField, Notice } from '../../components/ui';
 import { LIMITS } from '../../constants/limits';

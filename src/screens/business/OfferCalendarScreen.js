@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryScreen } from '../../components/business/QueryScreen';
-import { Card, FormScreen, MonthCalendar, Notice, Text } from '../../components/ui';
+import { Card, FormScreen, MonthCalendar, Notice, QueryScreen, Text } from '../../components/ui';
 import { useOfferCalendar, useSetBlockedDates } from '../../hooks/business/useOffers';
 import { showSuccessToast } from '../../services/toast';
 import { getTurkeyDate } from '../../utils/dates';

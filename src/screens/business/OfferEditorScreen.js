@@ -1,11 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PriceField } from '../../components/business/PriceField';
-import { QueryScreen } from '../../components/business/QueryScreen';
-import { StepperRow } from '../../components/business/StepperRow';
+import { PriceField } from '../../components/forms/PriceField';
+import { StepperRow } from '../../components/forms/StepperRow';
 import { PhotoField } from '../../components/media/PhotoField';
-import { Card, FormScreen, FormTextField, Notice, WriteButton } from '../../components/ui';
+import {
+  Card,
+  FormScreen,
+  FormTextField,
+  Notice,
+  QueryScreen,
+  WriteButton,
+} from '../../components/ui';
 import { LIMITS } from '../../constants/limits';
 import { useDeleteOffer, useOffers, useSaveOffer } from '../../hooks/business/useOffers';
 import { convertToFormFile, useUploads } from '../../hooks/media/useUploads';

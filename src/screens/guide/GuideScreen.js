@@ -4,11 +4,11 @@ import {
   FeaturedArticleCard,
 } from '../../components/guide/FeaturedArticleCard';
 import { GuideTools } from '../../components/guide/GuideTools';
-import { HeadedList } from '../../components/guide/HeadedList';
 import { NoArticles } from '../../components/guide/NoArticles';
 import { TopicSection } from '../../components/guide/TopicSection';
 import {
   Column,
+  HeadedList,
   IconButton,
   Screen,
   SegmentedControl,

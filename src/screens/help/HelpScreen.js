@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { HeadedList } from '../../components/guide/HeadedList';
 import { FaqLinks } from '../../components/help/FaqLinks';
 import { TicketCard } from '../../components/help/TicketCard';
 import {
   Card,
   Column,
   FloatingButton,
+  HeadedList,
   IconButton,
   ListRow,
   Screen,

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { QueryScreen } from '../../components/business/QueryScreen';
 import { MeetProfileFields } from '../../components/meet/MeetProfileFields';
-import { Card, FormScreen, SwitchRow, WriteButton } from '../../components/ui';
+import { Card, FormScreen, QueryScreen, SwitchRow, WriteButton } from '../../components/ui';
 import { LIMITS } from '../../constants/limits';
 import { convertToFormFile, useUploads } from '../../hooks/media/useUploads';
 import { useDeleteMeetProfile, useMeetProfile, useSaveMeetProfile } from '../../hooks/meet/useMeet';

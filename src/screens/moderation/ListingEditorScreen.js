@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ListingForm } from '../../components/business/form/ListingForm';
-import { QueryScreen } from '../../components/business/QueryScreen';
+import { QueryScreen } from '../../components/ui';
 import {
   useOwnerlessListing,
   useSaveOwnerlessListing,

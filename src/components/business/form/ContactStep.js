@@ -4,7 +4,7 @@ import { PRICE_LEVELS } from '../../../constants/categories';
 import { LIMITS } from '../../../constants/limits';
 import { formatPriceLevel } from '../../../utils/format';
 import { ChoiceField, FormTextField } from '../../ui';
-import { PhoneField } from '../PhoneField';
+import { PhoneField } from '../../forms/PhoneField';
 
 export function ContactStep({ form: { control, getValues }, hasOwner }) {
   const { t } = useTranslation('business');

@@ -1,3 +1,0 @@
-import { expireAds } from '../services/adService.js';
-
-export const adJobs = [expireAds];

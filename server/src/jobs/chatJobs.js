@@ -1,3 +1,0 @@
-import { expireLocationShares } from '../services/locationShareService.js';
-
-export const chatJobs = [expireLocationShares];

@@ -1,3 +1,0 @@
-import { TicketQueue } from '../../help/TicketQueue';
-
-export const helpQueues = [{ key: 'tickets', labelKey: 'help:queue', Component: TicketQueue }];
