@@ -1,10 +1,9 @@
-import { CHANNELS } from '../constants/notifications.js';
 import { isBlockedBetween } from '../models/blockFilter.js';
 import { insertNotification } from '../models/notificationModel.js';
 import { insertDeliveries } from '../models/outboxModel.js';
 import { findUser } from '../models/userModel.js';
 import { emitResourceChange } from '../realtime/emitter.js';
-import { getNotificationSettings } from './notificationSettingsService.js';
+import { listDeliveryChannels } from './notificationSettingsService.js';
 
 /**
  * Writes the inbox row and one outbox row per enabled channel, in the transaction that changed
@@ -34,11 +33,6 @@ export async function enqueueNotification(
     params,
     link,
   });
-  const toggles = getNotificationSettings(user)[topic];
-  await insertDeliveries(
-    transaction,
-    notificationId,
-    CHANNELS.filter((channel) => toggles[channel]),
-  );
+  await insertDeliveries(transaction, notificationId, listDeliveryChannels(user, topic));
   emitResourceChange(transaction, [userId], 'notifications');
 }

@@ -1,13 +1,23 @@
 import { mapValues } from 'lodash-es';
+import { CHANNELS } from '../constants/notifications.js';
 import { db } from '../db.js';
 import { ValidationError } from '../errors.js';
 import { lockUser, updateUser } from '../models/userModel.js';
 import { listSenderChannels } from '../senders/registry.js';
 
+function hasContact(user, channel) {
+  return { sms: Boolean(user.phone), email: Boolean(user.email), push: true }[channel];
+}
+
 /** Returns the channels for which the server has a sender and the user a verified contact. */
 export function listAvailableChannels(user) {
-  const hasContact = { sms: Boolean(user.phone), email: Boolean(user.email), push: true };
-  return listSenderChannels().filter((channel) => hasContact[channel]);
+  return listSenderChannels().filter((channel) => hasContact(user, channel));
+}
+
+/** Ignores senders, because a process without them, such as an import, also enqueues deliveries. */
+export function listDeliveryChannels(user, topic) {
+  const toggles = JSON.parse(user.notificationSettings)[topic];
+  return CHANNELS.filter((channel) => toggles[channel] && hasContact(user, channel));
 }
 
 /** Returns the user's toggles by topic and channel. An unavailable channel is off. */

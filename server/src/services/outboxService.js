@@ -36,13 +36,16 @@ async function listAddresses(channel, { userId, email, phone }) {
 }
 
 async function sendNotification({ notificationId, channel }) {
-  const notification = await outboxModel.findNotificationWithRecipient(db, notificationId);
+  // A delivery is dropped if the server has no sender for it, or its notification was deleted.
+  const sender = getSender(channel);
+  const notification =
+    sender && (await outboxModel.findNotificationWithRecipient(db, notificationId));
   if (!notification) {
     return;
   }
   const { title, body, link } = serializeNotification(notification, notification.language);
   for (const to of await listAddresses(channel, notification)) {
-    await getSender(channel).send({ to, title, body, link });
+    await sender.send({ to, title, body, link });
   }
 }
 

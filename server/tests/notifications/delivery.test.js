@@ -8,7 +8,7 @@ import { connectSocket, listNotifications, waitForEvent } from '../support/api.j
 import { advanceTime } from '../support/clock.js';
 import { createBlock } from '../support/factories.js';
 import { createMember } from '../support/members.js';
-import { deliverMessages, sentMessages } from '../support/messages.js';
+import { deliverMessages, fakeSenders, sentMessages } from '../support/messages.js';
 import { findFreePort } from '../support/ports.js';
 import { startSmtpServer } from '../support/smtpServer.js';
 
@@ -52,6 +52,15 @@ describe('delivery', () => {
     await notifyUser(await createMember({ language: 'tr' }));
 
     expect(await deliverMessages()).toMatchObject([{ title: 'Lodos güncellendi' }]);
+  });
+
+  it('delivers a notification that a process without senders wrote', async () => {
+    setSenders({});
+    await notifyUser(await createMember());
+
+    setSenders(fakeSenders);
+
+    expect(await deliverMessages()).toMatchObject([{ channel: 'email' }]);
   });
 
   it('sends nothing if the transaction rolls back', async () => {
