@@ -1,13 +1,12 @@
 import { removePendingMessage } from '../stores/pendingMessageStore';
-import { invalidateResource, queryClient } from './queryClient';
+import { invalidateResource, queryClient, refreshQueries } from './queryClient';
 
 async function updateQueries(queryKey, updateData) {
   const filters = { queryKey };
   queryClient.setQueriesData(filters, (data) => data && updateData(data));
   // A response that is in flight can predate the change, and would overwrite it.
   if (queryClient.isFetching(filters) > 0) {
-    await queryClient.cancelQueries(filters);
-    await queryClient.invalidateQueries(filters);
+    await refreshQueries(filters);
   }
 }
 

@@ -28,7 +28,13 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** A first fetch that is in flight can predate a change, and invalidating alone does not restart it. */
+export async function refreshQueries(filters) {
+  await queryClient.cancelQueries({ ...filters, type: 'active' });
+  await queryClient.invalidateQueries(filters);
+}
+
 /** Refetches the queries whose key starts with `resource`. */
 export function invalidateResource(resource) {
-  return queryClient.invalidateQueries({ queryKey: [resource] });
+  return refreshQueries({ queryKey: [resource] });
 }

@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 import { client } from '../api/client';
-import { invalidateResource, queryClient } from './queryClient';
+import { invalidateResource, refreshQueries } from './queryClient';
 
 const RECONNECT_DELAY_MS = 5000;
 // Home fetches these at launch, moments before the first connection.
@@ -41,7 +41,7 @@ function handleConnectionLoss() {
 /** Fetches by REST whatever changed while the socket was not connected. */
 function fetchMissedChanges() {
   const predicate = ({ queryKey }) => wasInterrupted || !LAUNCH_RESOURCES.includes(queryKey[0]);
-  return queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+  return refreshQueries({ predicate });
 }
 
 export function disconnectRealtime() {

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { setPushToken } from '../../api/account';
 import { useDevice } from '../../contexts/DeviceContext';
-import { queryClient } from '../../services/queryClient';
+import { refreshQueries } from '../../services/queryClient';
 import { createMemberStore } from '../../stores/persistedStore';
 import { useMember } from '../../stores/sessionStore';
 import { useIsOffline } from '../useIsOffline';
@@ -43,7 +43,7 @@ export function usePushNotifications() {
     return pushService.onMessage((message) => {
       notifications.showMessage(message);
       // A push can arrive while the socket is disconnected.
-      queryClient.invalidateQueries();
+      refreshQueries();
     });
   }, [canReceivePushes, isOffline, notifications, pushService, register]);
 }
