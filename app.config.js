@@ -1,8 +1,19 @@
+const { withInfoPlist } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.turkuaz.guide';
 const BRAND_COLOR = '#00C7BE';
 const permissionTexts = require('./src/locales/en/native.json').ios;
+
+/** expo-task-manager declares background fetch, which the app does not use. */
+function withoutBackgroundFetch(expoConfig) {
+  return withInfoPlist(expoConfig, (config) => {
+    config.modResults.UIBackgroundModes = config.modResults.UIBackgroundModes.filter(
+      (mode) => mode !== 'fetch',
+    );
+    return config;
+  });
+}
 
 module.exports = {
   name: 'Turkuaz',
@@ -32,6 +43,7 @@ module.exports = {
   },
   extra: { hasIosGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_IOS_KEY) },
   plugins: [
+    withoutBackgroundFetch,
     [
       'expo-splash-screen',
       {

@@ -1,3 +1,5 @@
+const os = require('node:os');
+
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -13,7 +15,7 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   // With an empty cache, the first test also transforms React Native.
   testTimeout: 180_000,
-  maxWorkers: 2,
+  maxWorkers: Math.min(os.availableParallelism(), 4),
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

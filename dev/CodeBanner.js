@@ -4,7 +4,7 @@ import { requestCode } from '../src/api/account';
 import { queryClient } from '../src/services/queryClient';
 import { fetchSentMessages } from './sentMessages';
 
-const DISPLAY_MS = 20_000;
+const DISPLAY_MS = 60_000;
 
 /** Shows the sign-in code that this device has just requested. */
 export function CodeBanner() {
@@ -13,9 +13,14 @@ export function CodeBanner() {
   useEffect(
     () =>
       queryClient.getMutationCache().subscribe(async ({ mutation, action }) => {
-        if (action?.type === 'success' && mutation.options.mutationFn === requestCode) {
+        if (action?.type !== 'success') {
+          return;
+        }
+        if (mutation.options.mutationFn === requestCode) {
           const { items } = await fetchSentMessages(0);
           setMessage(items.findLast(({ to }) => to === action.data.contact));
+        } else if (mutation.state.variables?.code) {
+          setMessage(null);
         }
       }),
     [],

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { getIsolatedSettings } from '../../server/dev/environment.js';
@@ -32,7 +33,7 @@ export function createConfig({ name, portOffset, serverFlags = '', ...overrides 
   return defineConfig({
     outputDir: path.join(ROOT_DIRECTORY, 'test-results', name),
     fullyParallel: true,
-    workers: 2,
+    workers: Math.min(os.availableParallelism(), 4),
     timeout: 90_000,
     expect: { timeout: 15_000 },
     reporter: 'list',

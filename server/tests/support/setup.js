@@ -1,10 +1,12 @@
 import fs from 'node:fs/promises';
 import { afterAll, afterEach, beforeEach, vi } from 'vitest';
+import { prepareDatabase } from '../../dev/database.js';
 import { config } from '../../src/config.js';
 import { db } from '../../src/db.js';
 import { listTableNames } from './database.js';
 import { resetSenders } from './messages.js';
 
+await prepareDatabase();
 const tableNames = await listTableNames();
 
 function deleteAllRows() {

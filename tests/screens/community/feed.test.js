@@ -166,9 +166,11 @@ describe('post composer', () => {
     await addVideo();
     await screen.findByText('Draft saved on this phone');
 
-    for (const label of ['Back', /^Profile/, 'Sign out', 'Sign out']) {
-      await pressButton(label);
-    }
+    await pressButton('Back');
+    // React Navigation gives tabs the button role on iOS.
+    await pressButton(/^Profile/, /button|tab/);
+    await pressButton('Sign out');
+    await pressButton('Sign out');
 
     await waitFor(() => expect(adapters.files.clearDraftFiles).toHaveBeenCalled());
     expect(await AsyncStorage.getItem('drafts')).not.toContain('clip.mov');
