@@ -1,18 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../ui';
+import { ChipTabs } from '../ui';
 
 export function PeriodChips({ value, onChange }) {
   const { t } = useTranslation('bookings');
-  return (
-    <ChipRow>
-      {['current', 'past'].map((period) => (
-        <Chip
-          key={period}
-          label={t(`periods.${period}`)}
-          isSelected={period === value}
-          onPress={() => onChange(period)}
-        />
-      ))}
-    </ChipRow>
-  );
+  const options = ['current', 'past'].map((period) => ({
+    value: period,
+    label: t(`periods.${period}`),
+  }));
+  return <ChipTabs options={options} value={value} onChange={onChange} />;
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListingSearch } from '../../hooks/catalog/useListingSearch';
 import { getCityName } from '../../utils/listingText';
-import { Chip, ChipRow, EmptyState } from '../ui';
+import { ChipTabs, EmptyState } from '../ui';
 import { ListingList } from './ListingList';
 
 export function ListingSearchResults({ q, onOpenResult }) {
@@ -12,20 +12,14 @@ export function ListingSearchResults({ q, onOpenResult }) {
 
   return (
     <>
-      <ChipRow>
-        <Chip
-          icon="location"
-          label={getCityName(city)}
-          isSelected={!showsNationwide}
-          disabled={hasNoCityMatch}
-          onPress={() => setIsNationwide(false)}
-        />
-        <Chip
-          label={t('catalog:search.allTurkey')}
-          isSelected={showsNationwide}
-          onPress={() => setIsNationwide(true)}
-        />
-      </ChipRow>
+      <ChipTabs
+        options={[
+          { value: false, icon: 'location', label: getCityName(city), disabled: hasNoCityMatch },
+          { value: true, label: t('catalog:search.allTurkey') },
+        ]}
+        value={showsNationwide}
+        onChange={setIsNationwide}
+      />
       <ListingList
         query={query}
         onOpenListing={onOpenResult}

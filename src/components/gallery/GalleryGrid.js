@@ -8,8 +8,7 @@ import { radii } from '../../theme';
 import { joinDetails } from '../../utils/format';
 import { getCityName } from '../../utils/listingText';
 import {
-  Chip,
-  ChipRow,
+  ChipTabs,
   EmptyState,
   FloatingButton,
   PagedList,
@@ -62,25 +61,20 @@ export function GalleryGrid() {
   const { params } = useRoute();
   const member = useMember();
   const { city } = useArea();
-  const chips = {
-    all: { label: t('catalog:search.allTurkey') },
-    city: { icon: 'location', label: getCityName(city) },
-    ...(member && { own: { icon: 'person', label: t('ownPhotos') } }),
-  };
-  const scope = Object.keys(chips).includes(params?.scope) ? params.scope : 'all';
+  const scopes = [
+    { value: 'all', label: t('catalog:search.allTurkey') },
+    { value: 'city', icon: 'location', label: getCityName(city) },
+    ...(member ? [{ value: 'own', icon: 'person', label: t('ownPhotos') }] : []),
+  ];
+  const scope = scopes.some(({ value }) => value === params?.scope) ? params.scope : 'all';
 
   return (
     <>
-      <ChipRow>
-        {Object.entries(chips).map(([name, chip]) => (
-          <Chip
-            key={name}
-            {...chip}
-            isSelected={name === scope}
-            onPress={() => navigation.setParams({ scope: name })}
-          />
-        ))}
-      </ChipRow>
+      <ChipTabs
+        options={scopes}
+        value={scope}
+        onChange={(value) => navigation.setParams({ scope: value })}
+      />
       <PagedList
         query={useGalleryPhotos({ scope, city })}
         numColumns={2}

@@ -4,11 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CATEGORIES } from '../../constants/categories';
 import { shadows } from '../../theme';
 import { CityButton } from '../catalog/CityButton';
-import { BackButton, Chip, ChipRow, OfflineBanner, Row, SearchField } from '../ui';
+import { BackButton, ChipTabs, OfflineBanner, Row, SearchField } from '../ui';
 
 export function MapToolbar({ hasBackButton, search, category, onCategoryChange }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const categoryOptions = Object.entries(CATEGORIES).map(([value, { icon, color }]) => ({
+    value,
+    label: t(`catalog:categories.${value}.title`),
+    icon,
+    iconColor: color,
+  }));
 
   return (
     <View style={[styles.toolbar, { top }]}>
@@ -23,19 +29,11 @@ export function MapToolbar({ hasBackButton, search, category, onCategoryChange }
           style={[styles.search, styles.raised]}
         />
       </Row>
-      <ChipRow>
-        <Chip label={t('all')} isSelected={!category} onPress={() => onCategoryChange(undefined)} />
-        {Object.entries(CATEGORIES).map(([name, { icon, color }]) => (
-          <Chip
-            key={name}
-            label={t(`catalog:categories.${name}.title`)}
-            icon={icon}
-            iconColor={color}
-            isSelected={name === category}
-            onPress={() => onCategoryChange(name)}
-          />
-        ))}
-      </ChipRow>
+      <ChipTabs
+        options={[{ value: undefined, label: t('all') }, ...categoryOptions]}
+        value={category}
+        onChange={onCategoryChange}
+      />
     </View>
   );
 }

@@ -2,29 +2,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArea } from '../../hooks/catalog/useArea';
 import { getCityName } from '../../utils/listingText';
-import { Chip, ChipRow } from '../ui';
+import { ChipTabs } from '../ui';
 import { TipList } from './TipList';
 
 export function CommunityTips() {
   const { t } = useTranslation();
   const { city } = useArea();
   const [isCityOnly, setIsCityOnly] = useState(false);
+  const scopes = [
+    { value: false, label: t('catalog:search.allTurkey') },
+    { value: true, icon: 'location', label: getCityName(city) },
+  ];
 
   return (
     <>
-      <ChipRow>
-        <Chip
-          label={t('catalog:search.allTurkey')}
-          isSelected={!isCityOnly}
-          onPress={() => setIsCityOnly(false)}
-        />
-        <Chip
-          icon="location"
-          label={getCityName(city)}
-          isSelected={isCityOnly}
-          onPress={() => setIsCityOnly(true)}
-        />
-      </ChipRow>
+      <ChipTabs options={scopes} value={isCityOnly} onChange={setIsCityOnly} />
       <TipList city={isCityOnly ? city : undefined} />
     </>
   );

@@ -1,9 +1,10 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 /** A horizontally scrolling row of chips that reaches the screen's edges. */
-export function ChipRow({ children }) {
+export function ChipRow({ ref, children }) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -7,6 +7,7 @@ export { Card } from './Card';
 export { Carousel } from './Carousel';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
+export { ChipTabs } from './ChipTabs';
 export { ChoiceField } from './ChoiceField';
 export { Column } from './Column';
 export { CountBadge } from './CountBadge';

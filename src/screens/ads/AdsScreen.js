@@ -3,15 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AdCard, AdGridSkeleton } from '../../components/ads/AdCard';
 import { NewAdButton } from '../../components/ads/NewAdButton';
 import { CityButton } from '../../components/catalog/CityButton';
-import {
-  Button,
-  Chip,
-  ChipRow,
-  EmptyState,
-  PagedList,
-  Screen,
-  SearchField,
-} from '../../components/ui';
+import { Button, ChipTabs, EmptyState, PagedList, Screen, SearchField } from '../../components/ui';
 import { AD_CATEGORIES } from '../../constants/ads';
 import { useAds } from '../../hooks/ads/useAds';
 import { useArea } from '../../hooks/catalog/useArea';
@@ -24,6 +16,10 @@ export function AdsScreen() {
   const { text, setText, q } = useSearchText();
   const [category, setCategory] = useState();
   const hasFilters = Boolean(q || category);
+  const categoryOptions = [
+    { value: undefined, label: t('common:all') },
+    ...Object.keys(AD_CATEGORIES).map((value) => ({ value, label: t(`categories.${value}`) })),
+  ];
 
   function clearFilters() {
     setCategory(undefined);
@@ -44,21 +40,7 @@ export function AdsScreen() {
       actions={<CityButton />}
       headerContent={<SearchField placeholder={t('search')} value={text} onChangeText={setText} />}
     >
-      <ChipRow>
-        <Chip
-          label={t('common:all')}
-          isSelected={!category}
-          onPress={() => setCategory(undefined)}
-        />
-        {Object.keys(AD_CATEGORIES).map((value) => (
-          <Chip
-            key={value}
-            label={t(`categories.${value}`)}
-            isSelected={value === category}
-            onPress={() => setCategory(value)}
-          />
-        ))}
-      </ChipRow>
+      <ChipTabs options={categoryOptions} value={category} onChange={setCategory} />
       <PagedList
         query={useAds({ city, category, q })}
         numColumns={2}

@@ -1,14 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChannelCard } from '../../components/channels/ChannelCard';
-import {
-  Chip,
-  ChipRow,
-  EmptyState,
-  PagedList,
-  Screen,
-  SegmentedControl,
-} from '../../components/ui';
+import { ChipTabs, EmptyState, PagedList, Screen, SegmentedControl } from '../../components/ui';
 import { CHANNEL_KINDS, CHANNEL_LANGUAGES } from '../../constants/channels';
 import { useChannels } from '../../hooks/channels/useChannels';
 import { useSegmentParam } from '../../hooks/useSegmentParam';
@@ -21,24 +14,14 @@ function ChannelCatalog({ kind }) {
   const languages = CHANNEL_LANGUAGES.filter((code) =>
     allChannels.some((channel) => channel.language === code),
   );
+  const languageOptions = [
+    { value: undefined, label: t('common:all') },
+    ...languages.map((value) => ({ value, label: t(`languages.${value}`) })),
+  ];
 
   return (
     <>
-      <ChipRow>
-        <Chip
-          label={t('common:all')}
-          isSelected={!language}
-          onPress={() => setLanguage(undefined)}
-        />
-        {languages.map((code) => (
-          <Chip
-            key={code}
-            label={t(`languages.${code}`)}
-            isSelected={code === language}
-            onPress={() => setLanguage(code)}
-          />
-        ))}
-      </ChipRow>
+      <ChipTabs options={languageOptions} value={language} onChange={setLanguage} />
       <PagedList
         query={query}
         gap={8}

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { BlockList } from '../../components/people/BlockList';
 import { FindPeopleButton } from '../../components/people/FindPeopleButton';
 import { RelatedMemberList } from '../../components/people/RelatedMemberList';
-import { ChoiceField, IconButton, Screen } from '../../components/ui';
+import { ChipTabs, IconButton, Screen } from '../../components/ui';
 import { useSegmentParam } from '../../hooks/useSegmentParam';
 
 const SEGMENTS = ['friends', 'requests', 'followers', 'following', 'blocked'];
@@ -17,7 +16,7 @@ export function FriendsScreen() {
       title={t('lists.friends.title')}
       actions={<FindPeopleButton as={IconButton} variant="header" />}
     >
-      <ChoiceField {...segment} style={styles.segments} />
+      <ChipTabs {...segment} />
       {segment.value === 'blocked' ? (
         <BlockList />
       ) : (
@@ -26,7 +25,3 @@ export function FriendsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingHorizontal: 16, paddingTop: 8 },
-});

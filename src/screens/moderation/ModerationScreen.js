@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { moderationQueues } from '../../components/moderation/queues';
-import { Chip, ChipRow, IconButton, Screen } from '../../components/ui';
+import { ChipTabs, IconButton, Screen } from '../../components/ui';
 import { useQueueCounts } from '../../hooks/moderation/useQueueCounts';
 import { joinDetails } from '../../utils/format';
 
@@ -9,6 +9,10 @@ export function ModerationScreen({ navigation, route }) {
   const { data: counts } = useQueueCounts();
   const selectedQueue =
     moderationQueues.find(({ key }) => key === route.params?.queue) ?? moderationQueues[0];
+  const queueOptions = moderationQueues.map(({ key, labelKey }) => ({
+    value: key,
+    label: joinDetails(t(labelKey), counts?.[key]),
+  }));
   const editorsButton = (
     <IconButton
       variant="header"
@@ -20,16 +24,11 @@ export function ModerationScreen({ navigation, route }) {
 
   return (
     <Screen title={t('moderation:title')} actions={editorsButton}>
-      <ChipRow>
-        {moderationQueues.map(({ key, labelKey }) => (
-          <Chip
-            key={key}
-            label={joinDetails(t(labelKey), counts?.[key])}
-            isSelected={key === selectedQueue.key}
-            onPress={() => navigation.setParams({ queue: key })}
-          />
-        ))}
-      </ChipRow>
+      <ChipTabs
+        options={queueOptions}
+        value={selectedQueue.key}
+        onChange={(queue) => navigation.setParams({ queue })}
+      />
       <selectedQueue.Component />
     </Screen>
   );
