@@ -1,4 +1,5 @@
 import os from 'node:os';
+import { once } from 'lodash-es';
 import multer from 'multer';
 import { ApiError, InvalidParameterError } from '../errors.js';
 import { VIDEO_UPLOAD_LIMITS } from '../services/videoService.js';
@@ -28,27 +29,38 @@ function estimateFileSize(request) {
   return request.headers['content-length'] - MULTIPART_OVERHEAD_BYTES;
 }
 
-const parseMultipart = multer({
-  dest: os.tmpdir(),
-  limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 0 },
-  // multer stores nothing of a refused file, but reads the request to its end before it fails.
-  fileFilter: (request, file, done) => done(findSizeError(file, estimateFileSize(request)), true),
-}).single('file');
+/** multer reports a refused file only after the request has ended. `onSizeError` is called at once. */
+function createMultipartParser(onSizeError) {
+  return multer({
+    dest: os.tmpdir(),
+    limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 0 },
+    fileFilter(request, file, done) {
+      const sizeError = findSizeError(file, estimateFileSize(request));
+      if (sizeError) {
+        onSizeError(sizeError);
+      }
+      done(sizeError, true);
+    },
+  }).single('file');
+}
 
 /** Streams the multipart field `file` to a temporary file, which the controller deletes. */
 export function receiveUpload(request, response, next) {
   if (estimateFileSize(request) > MAX_UPLOAD_BYTES) {
     throw createSizeError(VIDEO_UPLOAD_LIMITS.maxMegabytes);
   }
+  const finishUpload = once(next);
+  const parseMultipart = createMultipartParser(finishUpload);
+
   parseMultipart(request, response, (error) => {
     if (error?.code === 'LIMIT_FILE_SIZE') {
-      next(createSizeError(VIDEO_UPLOAD_LIMITS.maxMegabytes));
+      finishUpload(createSizeError(VIDEO_UPLOAD_LIMITS.maxMegabytes));
     } else if (error instanceof ApiError || error?.syscall) {
-      next(error);
+      finishUpload(error);
     } else if (error || !request.file) {
-      next(new InvalidParameterError('file'));
+      finishUpload(new InvalidParameterError('file'));
     } else {
-      next();
+      finishUpload();
     }
   });
 }

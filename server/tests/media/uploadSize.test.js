@@ -5,7 +5,7 @@ import { guestApi } from '../support/api.js';
 import { createUser } from '../support/factories.js';
 
 /** Sends the start of an upload whose Content-Length is `megabytes`, and never the rest. */
-async function startUpload(megabytes) {
+async function startUpload({ megabytes, mimeType }) {
   const request = http.request(guestApi.post('/media').url, {
     method: 'POST',
     headers: {
@@ -16,13 +16,16 @@ async function startUpload(megabytes) {
   });
   onTestFinished(() => request.destroy());
   request.write('--part\r\nContent-Disposition: form-data; name="file"; filename="upload"\r\n');
-  request.write('Content-Type: video/mp4\r\n\r\nfirst bytes');
+  request.write(`Content-Type: ${mimeType}\r\n\r\nfirst bytes`);
   const [response] = await once(request, 'response', { signal: AbortSignal.timeout(10_000) });
   return response;
 }
 
 describe('upload size', () => {
-  it('refuses 301 MB before the file has arrived', async () => {
-    expect((await startUpload(301)).statusCode).toBe(413);
+  it.each([
+    { mimeType: 'video/mp4', megabytes: 301 },
+    { mimeType: 'image/jpeg', megabytes: 26 },
+  ])('refuses $megabytes MB of $mimeType before the file has arrived', async (upload) => {
+    expect((await startUpload(upload)).statusCode).toBe(413);
   });
 });

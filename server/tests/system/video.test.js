@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import sharp from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
 import { config } from '../../src/config.js';
+import { storeVideo } from '../../src/services/videoService.js';
 import { getMediaFileNames, getMediaPath } from '../../src/utils/mediaFiles.js';
 import { guestApi } from '../support/api.js';
 import { buildImage, createPhoto } from '../support/factories.js';
@@ -143,6 +144,15 @@ describe('video upload', () => {
     const response = await uploadFile(await createMember(), await createContent(), 'clip.mp4');
 
     expect(response.body.error.code).toBe('unreadableVideo');
+  });
+
+  it('refuses an upload while two conversions run and eight wait', async () => {
+    const upload = { userId: (await createMember()).id, input: await generateVideo() };
+
+    const results = await Promise.allSettled(Array.from({ length: 11 }, () => storeVideo(upload)));
+
+    const refusals = results.filter(({ status }) => status === 'rejected');
+    expect(refusals).toMatchObject([{ reason: { status: 503, code: 'videoQueueFull' } }]);
   });
 
   it('allows a video in a post only on its own', async () => {
