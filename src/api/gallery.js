@@ -12,11 +12,6 @@ export function listOwnPhotos(params) {
   return client.get('/me/gallery', { params });
 }
 
-/** @returns {Promise<Schemas['GalleryPhotoPage']>} */
-export function listPendingPhotos(params) {
-  return client.get('/moderation/gallery', { params });
-}
-
 /** @returns {Promise<Schemas['GalleryPhoto']>} */
 export function getPhoto(photoId) {
   return client.get(`/gallery/${photoId}`);
@@ -29,12 +24,4 @@ export function submitPhoto(photo) {
 
 export function deletePhoto(photoId) {
   return client.delete(`/gallery/${photoId}`);
-}
-
-export function approvePhoto(photoId) {
-  return client.post(`/moderation/gallery/${photoId}/approve`);
-}
-
-export function rejectPhoto({ photoId, reason }) {
-  return client.post(`/moderation/gallery/${photoId}/reject`, { reason });
 }

@@ -1,19 +1,18 @@
 import { db } from '../db.js';
 import { assertFound, ConflictError, ValidationError } from '../errors.js';
+import { findPublicAd } from '../models/adModel.js';
 import { isBlockedBetween } from '../models/blockFilter.js';
 import { findApprovedListing } from '../models/listingModel.js';
 import { openConversation } from './conversationService.js';
 import { lockInteraction } from './interactionService.js';
 
+async function findChatAd(connection, adId) {
+  const ad = await findPublicAd(connection, adId);
+  return ad?.contactMethod === 'chat' ? { ownerId: ad.userId, name: ad.title } : undefined;
+}
+
 /** Each finder returns the `ownerId` and `name` of a public subject. */
-const SUBJECT_FINDERS = {
-  listing: findApprovedListing,
-  ad: (connection, adId) =>
-    connection('ads')
-      .where({ id: adId, status: 'active', contactMethod: 'chat' })
-      .where('expiresAt', '>', new Date())
-      .first({ ownerId: 'userId', name: 'title' }),
-};
+const SUBJECT_FINDERS = { listing: findApprovedListing, ad: findChatAd };
 
 /** Returns the id of the member's conversation with the owner of a listing or an ad. */
 export function openEnquiry(userId, { kind, subjectId }) {

@@ -1,5 +1,6 @@
 import { db } from '../db.js';
 import { assertFound, InvalidParameterError } from '../errors.js';
+import { findEvent } from '../models/eventModel.js';
 import { findApprovedListing } from '../models/listingModel.js';
 import * as messageModel from '../models/messageModel.js';
 import { emitToUsers } from '../realtime/emitter.js';
@@ -13,12 +14,7 @@ import {
 import { deleteLinkedNotifications, emitResourceChanges } from './interactionService.js';
 import { enqueueNotification } from './notificationService.js';
 
-/** Each finder returns the `name` of a card's target. */
-const TARGET_FINDERS = {
-  listing: findApprovedListing,
-  event: (connection, eventId) =>
-    connection('events').where({ id: eventId }).first({ name: 'title' }),
-};
+const TARGET_FINDERS = { listing: findApprovedListing, event: findEvent };
 
 /** A card stores its target's name as its text, which the inbox and the notification show. */
 async function resolveContent(connection, { kind, text, targetId }) {
@@ -31,8 +27,8 @@ async function resolveContent(connection, { kind, text, targetId }) {
   if (!targetId) {
     throw new InvalidParameterError('targetId');
   }
-  const { name } = assertFound(await TARGET_FINDERS[kind](connection, targetId));
-  return { kind, targetId, text: name };
+  const target = assertFound(await TARGET_FINDERS[kind](connection, targetId));
+  return { kind, targetId, text: kind === 'event' ? target.title : target.name };
 }
 
 /** A conversation has one notification, for its latest message. */

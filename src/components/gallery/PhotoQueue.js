@@ -1,17 +1,16 @@
 import { StyleSheet } from 'react-native';
-import { useApprovePhoto, usePendingPhotos, useRejectPhoto } from '../../hooks/gallery/useGallery';
+import { useReview } from '../../hooks/moderation/useReviewQueue';
 import { radii } from '../../theme';
 import { formatTimeAgo } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { getCityName } from '../../utils/listingText';
 import { AuthorRow } from '../account/AuthorRow';
-import { EmptyQueue } from '../moderation/EmptyQueue';
 import { ReviewButtons } from '../moderation/ReviewButtons';
-import { Card, PagedList, Picture, SkeletonList, Text } from '../ui';
+import { ReviewQueue } from '../moderation/ReviewQueue';
+import { Card, Picture, Text } from '../ui';
 
 function PendingPhotoCard({ photo }) {
-  const approvePhoto = useApprovePhoto();
-  const rejectPhoto = useRejectPhoto();
+  const review = useReview({ queue: 'gallery', itemId: photo.id });
 
   return (
     <Card>
@@ -24,22 +23,16 @@ function PendingPhotoCard({ photo }) {
       />
       <Picture source={photo.url} contentFit="contain" style={styles.photo} />
       {photo.caption !== '' && <Text>{photo.caption}</Text>}
-      <ReviewButtons
-        isApproving={approvePhoto.isPending}
-        onApprove={() => approvePhoto.mutate(photo.id)}
-        onReject={(reason) => rejectPhoto.mutateAsync({ photoId: photo.id, reason })}
-      />
+      <ReviewButtons {...review} />
     </Card>
   );
 }
 
 export function PhotoQueue() {
   return (
-    <PagedList
-      query={usePendingPhotos()}
-      skeleton={<SkeletonList shape="photo" count={2} />}
+    <ReviewQueue
+      queue="gallery"
       renderItem={(photo) => <PendingPhotoCard key={photo.id} photo={photo} />}
-      empty={<EmptyQueue />}
     />
   );
 }

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { formatTimeAgo } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
-import { Avatar, Card, Column, Row, Text } from '../ui';
-import { TicketStatusBadge } from './TicketStatusBadge';
+import { Avatar, Card, Column, Row, StatusBadge, Text } from '../ui';
 
 export function TicketCard({ ticket, showsAuthor = false, onPress }) {
   const { displayName, avatar } = ticket.author;
@@ -18,7 +17,7 @@ export function TicketCard({ ticket, showsAuthor = false, onPress }) {
             {joinDetails(showsAuthor && displayName, formatTimeAgo(ticket.updatedAt))}
           </Text>
         </Column>
-        {!showsAuthor && <TicketStatusBadge status={ticket.status} />}
+        {!showsAuthor && <StatusBadge namespace="help" status={ticket.status} />}
       </Row>
       <Text numberOfLines={2}>{ticket.lastText}</Text>
     </Card>

@@ -1,6 +1,5 @@
-import { Column, Row, Text } from '../ui';
+import { Column, Row, StatusBadge, Text } from '../ui';
 import { TicketMessage } from './TicketMessage';
-import { TicketStatusBadge } from './TicketStatusBadge';
 
 export function TicketThread({ ticket }) {
   return (
@@ -11,7 +10,7 @@ export function TicketThread({ ticket }) {
             {ticket.subject}
           </Text>
         </Column>
-        <TicketStatusBadge status={ticket.status} />
+        <StatusBadge namespace="help" status={ticket.status} />
       </Row>
       {ticket.messages.map((message) => (
         <TicketMessage key={message.id} message={message} author={ticket.author} />

@@ -22,25 +22,10 @@ export function useGalleryPhoto(photoId) {
   });
 }
 
-export function usePendingPhotos() {
-  return usePagedQuery({
-    queryKey: ['gallery', 'pending'],
-    fetchPage: galleryApi.listPendingPhotos,
-  });
-}
-
 export function useSubmitPhoto() {
   return useMutation({ mutationFn: galleryApi.submitPhoto, meta });
 }
 
 export function useDeletePhoto(onSuccess) {
   return useMutation({ mutationFn: galleryApi.deletePhoto, onSuccess, meta });
-}
-
-export function useApprovePhoto() {
-  return useMutation({ mutationFn: galleryApi.approvePhoto, meta });
-}
-
-export function useRejectPhoto() {
-  return useMutation({ mutationFn: galleryApi.rejectPhoto, meta: { ...meta, isSilent: true } });
 }

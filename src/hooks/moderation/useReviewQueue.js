@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { approveQueueItem, listQueueItems, rejectQueueItem } from '../../api/moderation';
 import { usePagedQuery } from '../usePagedQuery';
 
-const meta = { invalidates: ['moderation', 'listings', 'ads'] };
+const meta = { invalidates: ['moderation', 'listings', 'ads', 'gallery'] };
 
 export function useReviewQueue(queue) {
   return usePagedQuery({
