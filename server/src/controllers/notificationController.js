@@ -32,7 +32,7 @@ export async function markRead(request, response) {
 }
 
 export async function deleteNotification(request, response) {
-  await notificationModel.deleteNotification(db, request.params.id);
+  await notificationModel.deleteNotifications(db, { id: request.params.id });
   response.status(204).end();
 }
 

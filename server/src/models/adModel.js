@@ -1,8 +1,7 @@
-import { uniq } from 'lodash-es';
 import { countRows, insertRow } from '../db.js';
 import { fetchPage, sortNewestFirst } from '../utils/paging.js';
-import { tokenizeText } from '../utils/searchText.js';
 import { excludeBlockedUsers } from './blockFilter.js';
+import { filterBySearchWords, joinSearchWords } from './textFilter.js';
 import { AUTHOR_COLUMNS } from './userModel.js';
 
 const LATEST_PUBLISHED_FIRST = [
@@ -31,27 +30,17 @@ function selectPublicAds(connection, viewerId) {
     .modify(excludeBlockedUsers, viewerId, 'ads.userId');
 }
 
-/** Every word of `text` must start a word of the ad. Text without words matches nothing. */
-function filterBySearchText(query, text) {
-  const words = tokenizeText(text);
-  if (words.length === 0) {
-    query.where(false);
-  }
-  for (const word of words) {
-    query.where('ads.searchText', 'like', `% ${word}%`);
-  }
-}
-
 export function listPublicAds(connection, viewerId, { q, city, category, ...paging }) {
-  const query = selectPublicAds(connection, viewerId);
+  const query = selectPublicAds(connection, viewerId).modify(
+    filterBySearchWords,
+    'ads.searchText',
+    q,
+  );
   if (city) {
     query.where('ads.city', city);
   }
   if (category) {
     query.where('ads.category', category);
-  }
-  if (q?.trim()) {
-    filterBySearchText(query, q);
   }
   return fetchPage(query, paging, LATEST_PUBLISHED_FIRST);
 }
@@ -106,11 +95,10 @@ export function countOpenAds(connection, { userId, excludedAdId = null }) {
 }
 
 function convertContentToRow(content) {
-  const words = uniq(tokenizeText(`${content.title} ${content.description}`));
   return {
     ...content,
     photoIds: JSON.stringify(content.photoIds),
-    searchText: ` ${words.join(' ')}`,
+    searchText: joinSearchWords(content.title, content.description),
   };
 }
 

@@ -35,6 +35,10 @@ export function markNotificationsRead(connection, condition) {
     .update({ isRead: true });
 }
 
-export function deleteNotification(connection, notificationId) {
-  return connection('notifications').where({ id: notificationId }).delete();
+export async function hasNotification(connection, condition) {
+  return Boolean(await connection('notifications').where(condition).first('id'));
+}
+
+export function deleteNotifications(connection, condition) {
+  return connection('notifications').where(condition).delete();
 }

@@ -1,6 +1,6 @@
 import { NotFoundError } from '../errors.js';
 import { isBlockedBetween } from '../models/blockFilter.js';
-import { deleteNotifications, hasNotification } from '../models/interactionModel.js';
+import { deleteNotifications, hasNotification } from '../models/notificationModel.js';
 import { lockUserPair } from '../models/memberModel.js';
 import { emitResourceChange } from '../realtime/emitter.js';
 import { enqueueNotification } from './notificationService.js';

@@ -2,7 +2,7 @@ import { pick, truncate } from 'lodash-es';
 import { db } from '../db.js';
 import { assertFound, NotFoundError, ValidationError } from '../errors.js';
 import * as commentModel from '../models/commentModel.js';
-import { deleteNotifications } from '../models/interactionModel.js';
+import { deleteNotifications } from '../models/notificationModel.js';
 import * as postModel from '../models/postModel.js';
 import { lockUser } from '../models/userModel.js';
 import {

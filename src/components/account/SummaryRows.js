@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useOwnAds } from '../../hooks/ads/useAds';
 import { useBookings } from '../../hooks/bookings/useBookings';
 import { useOwnedListings } from '../../hooks/business/useOwnedListings';
-import { describeBookingDates } from '../../utils/bookingText';
+import { formatDateRange } from '../../utils/bookingText';
 import { Badge, ListRow, StatusBadge } from '../ui';
 
 export function BookingSummaryRow(props) {
@@ -10,7 +10,7 @@ export function BookingSummaryRow(props) {
   return (
     <ListRow
       {...props}
-      subtitle={nextBooking && describeBookingDates(nextBooking)}
+      subtitle={nextBooking && formatDateRange(nextBooking)}
       trailing={nextBooking && <StatusBadge namespace="bookings" status={nextBooking.status} />}
     />
   );
