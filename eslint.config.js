@@ -3,7 +3,7 @@ const i18next = require('eslint-plugin-i18next');
 const globals = require('globals');
 
 module.exports = [
-  { ignores: ['server/', 'dist/', '**/.expo/', 'android/', 'ios/', 'src/api/schema.d.ts'] },
+  { ignores: ['server/', '**/dist', '**/.expo/', 'android/', 'ios/', 'src/api/schema.d.ts'] },
   ...expoConfig,
   {
     rules: {
