@@ -44,5 +44,5 @@ export function Feed() {
 }
 
 const styles = StyleSheet.create({
-  empty: { marginTop: -24, paddingHorizontal: 6 },
+  empty: { paddingHorizontal: 6 },
 });
