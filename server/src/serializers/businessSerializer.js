@@ -1,30 +1,12 @@
 import { pick, sortBy } from 'lodash-es';
+import { PUBLIC_SCALAR_FIELDS } from '../constants/listingFields.js';
 import { isPublished } from '../utils/listingDetails.js';
 import { convertToLira } from '../utils/money.js';
 import { serializeJoinedListing } from './listingSerializer.js';
 import { serializePhoto } from './mediaSerializer.js';
 import { serializeAuthor } from './userSerializer.js';
 
-const DETAIL_FIELDS = [
-  'category',
-  'subcategory',
-  'name',
-  'nameEn',
-  'nameRu',
-  'alternativeNames',
-  'description',
-  'descriptionTr',
-  'descriptionRu',
-  'city',
-  'district',
-  'address',
-  'lat',
-  'lng',
-  'phone',
-  'website',
-  'priceLevel',
-  'permitNumber',
-];
+const DETAIL_FIELDS = [...PUBLIC_SCALAR_FIELDS, 'alternativeNames'];
 
 /** The editable fields of a listing or of a revision. */
 export function serializeListingDetails(details) {

@@ -1,4 +1,5 @@
 import { isEqual, isUndefined, omitBy } from 'lodash-es';
+import { PUBLIC_SCALAR_FIELDS } from '../constants/listingFields.js';
 import { deleteTargetFavorites } from '../models/favoriteModel.js';
 import { addToIndexes, removeFromIndexes } from '../models/listingIndexModel.js';
 import * as listingModel from '../models/listingModel.js';
@@ -7,27 +8,7 @@ import { notifyFavoriteChange } from './favoriteService.js';
 // Every write to a listing goes through this module, which keeps the index tables consistent.
 
 /** A change to one of these fields sets `updatedAt` and notifies members who saved the listing. */
-const PUBLIC_FIELDS = [
-  'category',
-  'subcategory',
-  'name',
-  'nameEn',
-  'nameRu',
-  'description',
-  'descriptionTr',
-  'descriptionRu',
-  'city',
-  'district',
-  'address',
-  'lat',
-  'lng',
-  'phone',
-  'website',
-  'hours',
-  'priceLevel',
-  'photoIds',
-  'permitNumber',
-];
+const PUBLIC_FIELDS = [...PUBLIC_SCALAR_FIELDS, 'hours', 'photoIds'];
 const INDEXED_FIELDS = ['status', 'searchText', 'sortKey', 'lat', 'lng', 'hours'];
 
 function hasChanges(previous, next, fieldNames) {

@@ -1,0 +1,20 @@
+/** The string and number fields that a listing's public page shows. */
+export const PUBLIC_SCALAR_FIELDS = [
+  'category',
+  'subcategory',
+  'name',
+  'nameEn',
+  'nameRu',
+  'description',
+  'descriptionTr',
+  'descriptionRu',
+  'city',
+  'district',
+  'address',
+  'lat',
+  'lng',
+  'phone',
+  'website',
+  'priceLevel',
+  'permitNumber',
+];
