@@ -4,6 +4,7 @@ import { readSignInCode } from '../support/signIn.js';
 import { declareScreen, getListingPath, signInSampleUser, test } from './support.js';
 
 declareScreen('profile', { path: '/profile', login: 'member' });
+declareScreen('profile-owner', { path: '/profile', login: 'owner' });
 declareScreen('profile-guest', { path: '/profile' });
 declareScreen('profile-edit', { path: '/profile/edit', login: 'member' });
 declareScreen('profile-add-contact', { path: '/profile/contacts/phone', login: 'deniz' });
