@@ -57,7 +57,7 @@ export function MapView({
   style,
 }) {
   const mapRef = useRef(null);
-  const isDarkMode = useIsDarkMode();
+  const appearance = useIsDarkMode() ? 'dark' : 'light';
   // An iOS build without a key does not contain Google Maps, and shows Apple Maps.
   const hasGoogleMaps = Platform.OS === 'android' || Constants.expoConfig.extra.hasIosGoogleMapsKey;
 
@@ -67,11 +67,13 @@ export function MapView({
 
   return (
     <NativeMapView
+      // Android reads `userInterfaceStyle` only when it creates the map.
+      key={appearance}
       ref={mapRef}
       style={style}
       provider={hasGoogleMaps ? PROVIDER_GOOGLE : undefined}
       initialRegion={convertToNativeRegion(initialRegion)}
-      userInterfaceStyle={isDarkMode ? 'dark' : 'light'}
+      userInterfaceStyle={appearance}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
