@@ -1,22 +1,23 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
+export const CHIP_GAP = 8;
+export const CHIP_ROW_PADDING = 16;
+
 /** A horizontally scrolling row of chips that reaches the screen's edges. */
-export function ChipRow({ ref, children }) {
+export function ChipRow(props) {
   return (
     <ScrollView
-      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: 8, paddingHorizontal: 16, paddingTop: 8 },
+  content: { gap: CHIP_GAP, paddingHorizontal: CHIP_ROW_PADDING, paddingTop: 8 },
 });
