@@ -36,8 +36,13 @@ export function countDaysBetween(startDate, endDate) {
   return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
 }
 
+/** Appends the year to `pattern` unless `date` is in the current year. */
+function addYearToken(pattern, date) {
+  return dayjs.utc(date).year() === getTurkeyTime().year() ? pattern : `${pattern} YYYY`;
+}
+
 /** Formats a YYYY-MM-DD date. Russian names of days and months are capitalized when they lead. */
-export function formatDate(date, pattern = 'ddd, D MMM') {
+export function formatDate(date, pattern = addYearToken('ddd, D MMM', date)) {
   const text = dayjs.utc(date).locale(i18n.language).format(pattern);
   return text[0].toUpperCase() + text.slice(1);
 }
@@ -71,6 +76,5 @@ export function formatTimeAgo(instant) {
   if (addDays(date, 1) === getTurkeyDate()) {
     return i18n.t('time.yesterday');
   }
-  const isThisYear = getTurkeyTime(instant).year() === getTurkeyTime().year();
-  return formatDate(date, isThisYear ? 'D MMM' : 'D MMM YYYY');
+  return formatDate(date, addYearToken('D MMM', date));
 }
