@@ -4,12 +4,26 @@ import { Picture } from './Picture';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A result card with its image on the left. `action` is an IconButton in the top right corner. */
-export function ThumbnailCard({ image, overline, title, action, onPress, children, style }) {
+/**
+ * A result card with `image`, or a `thumbnail` element, on the left. `action` is an IconButton in
+ * the top right corner.
+ */
+export function ThumbnailCard({
+  image,
+  thumbnail,
+  overline,
+  title,
+  action,
+  onPress,
+  children,
+  style,
+}) {
   return (
     <Card isPadded={false} style={style}>
       <Touchable style={styles.content} onPress={onPress}>
-        <Picture source={image} style={styles.image} />
+        <View style={styles.thumbnail}>
+          {thumbnail ?? <Picture source={image} style={StyleSheet.absoluteFill} />}
+        </View>
         <View style={styles.details}>
           <View style={action && styles.besideAction}>
             {overline && (
@@ -31,7 +45,7 @@ export function ThumbnailCard({ image, overline, title, action, onPress, childre
 
 const styles = StyleSheet.create({
   content: { minHeight: 112, flexDirection: 'row' },
-  image: { width: '32%' },
+  thumbnail: { width: '32%' },
   details: {
     flex: 1,
     justifyContent: 'center',
