@@ -31,6 +31,12 @@ export const notifications = {
     return granted;
   },
 
+  /** Like `requestPermission`, but never shows the prompt. */
+  async hasPermission() {
+    const { granted } = await Notifications.getPermissionsAsync();
+    return granted;
+  },
+
   showMessage(message) {
     return Notifications.scheduleNotificationAsync({
       content: createContent(message),

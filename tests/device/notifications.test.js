@@ -7,6 +7,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -31,6 +32,11 @@ describe('notifications adapter', () => {
 
   it('reports a denied permission', async () => {
     expect(await notifications.requestPermission()).toBe(false);
+  });
+
+  it('reads the permission without a prompt', async () => {
+    expect(await notifications.hasPermission()).toBe(true);
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it('opens the link of the notification that launched the app', () => {

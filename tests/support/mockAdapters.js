@@ -28,6 +28,7 @@ export function createMockAdapters({ token }) {
     },
     notifications: {
       requestPermission: jest.fn(async () => true),
+      hasPermission: jest.fn(async () => true),
       showMessage: jest.fn(),
       replaceSchedule: jest.fn(async () => {}),
       onOpen: jest.fn(),
