@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useRef, useState } from 'react';
 import { WebView as NativeWebView } from 'react-native-webview';
+import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
 
 // react-native-webview hands any other URL, such as a bank app's, to the system.
 const ALLOWED_ORIGINS = ['https://*', 'about:*'];
@@ -15,16 +15,7 @@ export function WebView({ url, onUrlChange, onLoadEnd, onError }) {
   const [canGoBack, setCanGoBack] = useState(false);
   const isFocused = useIsFocused();
 
-  useEffect(() => {
-    if (!canGoBack || !isFocused) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      webViewRef.current.goBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [canGoBack, isFocused]);
+  useAndroidBackButton(() => webViewRef.current.goBack(), { isEnabled: canGoBack && isFocused });
 
   function handleNavigation(state) {
     setCanGoBack(state.canGoBack);

@@ -15,9 +15,13 @@ export function watchConnectivity(apiUrl) {
     ),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (status) =>
-      setFocused(status === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (status) => {
+      setFocused(status === 'active');
+      // iOS reports no network change while the app is in the background.
+      if (status === 'active') {
+        NetInfo.refresh();
+      }
+    });
     return () => subscription.remove();
   });
 }

@@ -25,3 +25,8 @@ export function openModal(Component, props) {
     }));
   });
 }
+
+/** Closes every modal as if the user had dismissed it. */
+export function dismissModals() {
+  useModalStore.getState().modals.forEach(({ onClose }) => onClose());
+}

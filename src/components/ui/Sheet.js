@@ -1,26 +1,15 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
+import { useDragToDismiss } from '../../hooks/useDragToDismiss';
 import { createThemedStyles, radii } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
-
-function useAndroidBackButton(onPress) {
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onPress]);
-}
 
 /**
  * The frame of a modal that `openModal` shows. Its content scrolls above `footer`. With `isTall`,
@@ -30,6 +19,7 @@ export function Sheet({ title, isTall = false, footer, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { dragGesture, dragStyle } = useDragToDismiss(onClose);
   useAndroidBackButton(onClose);
 
   return (
@@ -41,31 +31,40 @@ export function Sheet({ title, isTall = false, footer, onClose, children }) {
         <Pressable focusable={false} style={styles.fill} onPress={() => onClose()} />
       </Animated.View>
       <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={title}
         entering={FadeInDown.duration(220)}
-        onAccessibilityEscape={() => onClose()}
-        style={[styles.sheet, isTall ? styles.fill : { paddingBottom: insets.bottom }]}
+        style={isTall ? styles.fill : styles.shrink}
       >
-        <Row style={styles.header}>
-          <Text role="heading" variant="section" style={styles.fill}>
-            {title}
-          </Text>
-          <IconButton icon="close" label={t('close')} onPress={onClose} />
-        </Row>
-        {isTall ? (
-          children
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={() => onClose()}
+          style={[styles.sheet, isTall ? styles.fill : { paddingBottom: insets.bottom }, dragStyle]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <View style={styles.handle} />
+              <Row style={styles.header}>
+                <Text role="heading" variant="section" style={styles.fill}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('close')} onPress={onClose} />
+              </Row>
+            </View>
+          </GestureDetector>
+          {isTall ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -81,7 +80,16 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   fill: { flex: 1 },
-  header: { paddingLeft: 16, paddingRight: 8, paddingVertical: 10 },
+  shrink: { flexShrink: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: 8,
+    borderRadius: radii.pill,
+    backgroundColor: colors.switchTrack,
+  },
+  header: { paddingLeft: 16, paddingRight: 8, paddingTop: 2, paddingBottom: 8 },
   content: { gap: 14, paddingHorizontal: 16, paddingBottom: 16 },
   footer: { gap: 8, paddingHorizontal: 16, paddingBottom: 16 },
 }));
