@@ -15,7 +15,7 @@ export function ExpandableText({ text }) {
     return null;
   }
   return (
-    <Column align="flex-start">
+    <Column>
       <Text selectable numberOfLines={isCollapsed ? 3 : undefined}>
         {text}
       </Text>
@@ -23,7 +23,7 @@ export function ExpandableText({ text }) {
         <Button
           variant="link"
           label={t('readMore')}
-          style={{ marginBottom: -10 }}
+          style={{ alignSelf: 'flex-start', marginBottom: -10 }}
           onPress={() => setIsExpanded(true)}
         />
       )}
