@@ -1,4 +1,5 @@
 import i18n from '../locales/i18n';
+import { showErrorToast } from '../services/toast';
 
 /** Returns react-hook-form rules for text whose trimmed length must be within the limits. */
 export function createLengthRules({ minLength = 0, maxLength }) {
@@ -13,6 +14,11 @@ export function createLengthRules({ minLength = 0, maxLength }) {
       return length <= maxLength || i18n.t('form.tooLong', { count: maxLength });
     },
   };
+}
+
+/** The `onInvalid` argument of `handleSubmit`, for a form whose invalid field can be off screen. */
+export function showInvalidFormToast() {
+  showErrorToast(i18n.t('form.hasErrors'));
 }
 
 /** Shows the field messages of an ApiError beside the fields of `form`. */
