@@ -33,3 +33,7 @@ export async function deleteComment(transaction, { id, postId }) {
     await transaction('posts').where({ id: postId }).decrement('commentCount', 1);
   }
 }
+
+export function listUserComments(connection, userId) {
+  return connection('comments').where({ userId }).select('id', 'postId', 'text', 'createdAt');
+}

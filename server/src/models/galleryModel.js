@@ -36,6 +36,12 @@ export function listOwnPhotos(connection, userId, paging) {
   );
 }
 
+export function listAllUserPhotos(connection, userId) {
+  return connection('galleryPhotos')
+    .where({ userId })
+    .select('mediaId', 'caption', 'city', 'status', 'createdAt');
+}
+
 export function listPendingPhotos(connection, paging) {
   const query = selectPhotos(connection).where('galleryPhotos.status', 'pending');
   return fetchPage(query, paging, sortOldestFirst('galleryPhotos'));

@@ -2,6 +2,12 @@ export function listActiveShares(connection, conversationId) {
   return connection('locationShares').where({ conversationId }).where('expiresAt', '>', new Date());
 }
 
+export function listUserShares(connection, userId) {
+  return connection('locationShares')
+    .where({ fromId: userId })
+    .select('lat', 'lng', 'updatedAt', 'expiresAt');
+}
+
 export function lockShares(transaction, condition) {
   return transaction('locationShares').where(condition).forUpdate();
 }

@@ -89,6 +89,12 @@ export function insertSwipe(connection, swipe) {
     .ignore();
 }
 
+export function listSwipes(connection, profileId) {
+  return connection('meetSwipes')
+    .where({ fromId: profileId })
+    .select({ profileId: 'toId' }, 'isLike', 'createdAt');
+}
+
 function selectLikesBetween(connection, profileIds) {
   return connection('meetSwipes')
     .whereIn('fromId', profileIds)

@@ -10,6 +10,12 @@ export function listMessages(connection, conversationId, paging) {
   );
 }
 
+export function listSentMessages(connection, senderId) {
+  return connection('messages')
+    .where({ senderId })
+    .select('conversationId', 'kind', 'text', 'createdAt');
+}
+
 export function findMessage(connection, condition) {
   return connection('messages').where(condition).first();
 }

@@ -98,3 +98,20 @@ export async function setPostLike(transaction, { postId, userId }, isLiked) {
     .increment('likeCount', isLiked ? 1 : -1);
   return true;
 }
+
+export function listUserPosts(connection, userId) {
+  return connection('posts')
+    .where({ userId })
+    .select('text', 'media', 'audience', 'city', 'createdAt');
+}
+
+export function listLikedPostIds(connection, userId) {
+  return connection('postLikes').where({ userId }).pluck('post_id');
+}
+
+/** Removes every like of `userId` with its count. */
+export async function deleteUserLikes(transaction, userId) {
+  const postIds = await listLikedPostIds(transaction, userId);
+  await transaction('postLikes').where({ userId }).delete();
+  await transaction('posts').whereIn('id', postIds).decrement('likeCount', 1);
+}

@@ -13,6 +13,15 @@ export async function getFriendship(connection, { userId, otherId }) {
   return row?.friendship ?? 'none';
 }
 
+/** Lists the friends, friend requests and follows of `userId`, by the other member's name. */
+export function listRelationships(connection, userId) {
+  return connection('relationships')
+    .join('users', 'users.id', 'otherId')
+    .where({ userId })
+    .where((relation) => relation.whereNot({ friendship: 'none' }).orWhere({ isFollowing: true }))
+    .select('displayName', 'friendship', 'isFollowing');
+}
+
 /** Writes both directions of a friendship. `friendship` is the state as `userId` sees it. */
 export async function setFriendship(connection, { userId, otherId }, friendship) {
   await saveRelationship(connection, { userId, otherId }, { friendship });

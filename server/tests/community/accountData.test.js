@@ -27,6 +27,22 @@ describe('community data of an account', () => {
     expect((await exportUserData(db, anna.id)).messages).toMatchObject([{ text: 'From Anna' }]);
   });
 
+  it('exports the member’s friends, posts, reactions and photos', async () => {
+    const { anna, deniz } = await createFriends();
+    const post = await createPost(anna);
+    await anna.api.put(`/posts/${post.id}/like`);
+    await anna.api.post(`/posts/${post.id}/comments`).send({ text: 'Lovely' });
+    await createGalleryPhoto(anna);
+
+    expect(await exportUserData(db, anna.id)).toMatchObject({
+      relationships: [{ displayName: deniz.displayName, friendship: 'accepted' }],
+      posts: [{ text: 'Sunset in Moda' }],
+      likedPostIds: [post.id],
+      comments: [{ postId: post.id, text: 'Lovely' }],
+      galleryPhotos: [{ caption: 'Galata at dusk' }],
+    });
+  });
+
   it('deletes the files of posts, gallery photos and the Meet profile', async () => {
     const user = await createUser();
     await createPost(user, { mediaIds: [(await createPhoto(user)).id] });

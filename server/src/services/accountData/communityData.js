@@ -1,8 +1,13 @@
+import { omit } from 'lodash-es';
 import { selectBlocks } from '../../models/blockModel.js';
-import { deleteComment } from '../../models/commentModel.js';
+import { deleteComment, listUserComments } from '../../models/commentModel.js';
 import { listAllConversations } from '../../models/conversationModel.js';
-import { findProfile } from '../../models/meetModel.js';
-import { listPostMediaIds } from '../../models/postModel.js';
+import { listAllUserPhotos } from '../../models/galleryModel.js';
+import { listUserShares } from '../../models/locationShareModel.js';
+import { findProfile, listSwipes } from '../../models/meetModel.js';
+import { listSentMessages } from '../../models/messageModel.js';
+import * as postModel from '../../models/postModel.js';
+import { listRelationships } from '../../models/relationshipModel.js';
 import { serializeMedia, serializePhoto } from '../../serializers/mediaSerializer.js';
 import { serializeOwnMeetProfile } from '../../serializers/meetSerializer.js';
 import { serializeBlock } from '../../serializers/memberSerializer.js';
@@ -15,61 +20,47 @@ async function exportMeetData(connection, userId) {
   if (!profile) {
     return null;
   }
-  const swipes = await connection('meetSwipes')
-    .where({ fromId: profile.id })
-    .select({ profileId: 'toId' }, 'isLike', 'createdAt');
-  return { ...serializeOwnMeetProfile(profile), swipes };
+  return { ...serializeOwnMeetProfile(profile), swipes: await listSwipes(connection, profile.id) };
 }
 
 export async function exportUserData(connection, userId) {
-  const posts = await connection('posts')
-    .where({ userId })
-    .select('text', 'media', 'audience', 'city', 'createdAt');
-  const photos = await connection('galleryPhotos')
-    .where({ userId })
-    .select('mediaId', 'caption', 'city', 'status', 'createdAt');
   const blocks = await selectBlocks(connection, userId);
+  const posts = await postModel.listUserPosts(connection, userId);
+  const comments = await listUserComments(connection, userId);
+  const photos = await listAllUserPhotos(connection, userId);
   return {
-    relationships: await connection('relationships')
-      .join('users', 'users.id', 'otherId')
-      .where({ userId })
-      .where((relation) => relation.whereNot({ friendship: 'none' }).orWhere({ isFollowing: true }))
-      .select('displayName', 'friendship', 'isFollowing'),
+    relationships: await listRelationships(connection, userId),
     blocks: blocks.map(serializeBlock),
     posts: posts.map((post) => ({ ...post, media: JSON.parse(post.media).map(serializeMedia) })),
-    comments: await connection('comments').where({ userId }).select('postId', 'text', 'createdAt'),
-    likedPostIds: await connection('postLikes').where({ userId }).pluck('post_id'),
+    comments: comments.map((comment) => omit(comment, 'id')),
+    likedPostIds: await postModel.listLikedPostIds(connection, userId),
     galleryPhotos: photos.map(({ mediaId, ...photo }) => ({
       ...photo,
       url: serializePhoto(mediaId).url,
     })),
     meetProfile: await exportMeetData(connection, userId),
-    messages: await connection('messages')
-      .where({ senderId: userId })
-      .select('conversationId', 'kind', 'text', 'createdAt'),
-    locationShares: await connection('locationShares')
-      .where({ fromId: userId })
-      .select('lat', 'lng', 'updatedAt', 'expiresAt'),
+    messages: await listSentMessages(connection, userId),
+    locationShares: await listUserShares(connection, userId),
   };
 }
 
-/** Corrects the counters of other members' posts. */
+/** A cascading delete would leave the like and comment counts of other members' posts too high. */
 async function deleteReactions(transaction, userId) {
-  const likedPostIds = await transaction('postLikes').where({ userId }).pluck('post_id');
-  await transaction('posts').whereIn('id', likedPostIds).decrement('likeCount', 1);
-  for (const comment of await transaction('comments').where({ userId }).select('id', 'postId')) {
+  await postModel.deleteUserLikes(transaction, userId);
+  for (const comment of await listUserComments(transaction, userId)) {
     await deleteComment(transaction, comment);
   }
 }
 
 export async function deleteUserData(transaction, userId) {
   await deleteReactions(transaction, userId);
-  for (const post of await transaction('posts').where({ userId }).select('media')) {
-    await releaseMedia(transaction, listPostMediaIds(post));
+  for (const post of await postModel.listUserPosts(transaction, userId)) {
+    await releaseMedia(transaction, postModel.listPostMediaIds(post));
   }
+  const photos = await listAllUserPhotos(transaction, userId);
   await releaseMedia(
     transaction,
-    await transaction('galleryPhotos').where({ userId }).pluck('media_id'),
+    photos.map((photo) => photo.mediaId),
   );
   for (const { id, peerId } of await listAllConversations(transaction, userId)) {
     await deleteConversation(transaction, id, [userId, peerId]);
