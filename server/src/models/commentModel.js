@@ -12,7 +12,7 @@ function selectVisibleComments(connection, viewerId) {
 
 export function listComments(connection, { postId, viewerId }, paging) {
   return fetchPage(
-    selectVisibleComments(connection, viewerId).where({ postId }),
+    selectVisibleComments(connection, viewerId).where({ postId }).whereNull('users.suspendedAt'),
     paging,
     sortNewestFirst('comments'),
   );

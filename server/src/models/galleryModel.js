@@ -18,10 +18,17 @@ function selectPhotos(connection) {
     );
 }
 
-export function listApprovedPhotos(connection, viewerId, { city, ...paging }) {
-  const query = selectPhotos(connection)
-    .where('galleryPhotos.status', 'approved')
+function selectPhotosOfVisibleAuthors(connection, viewerId) {
+  return selectPhotos(connection)
+    .whereNull('users.suspendedAt')
     .modify(excludeBlockedUsers, viewerId, 'galleryPhotos.userId');
+}
+
+export function listApprovedPhotos(connection, viewerId, { city, ...paging }) {
+  const query = selectPhotosOfVisibleAuthors(connection, viewerId).where(
+    'galleryPhotos.status',
+    'approved',
+  );
   if (city) {
     query.where('galleryPhotos.city', city);
   }
@@ -49,12 +56,11 @@ export function listPendingPhotos(connection, paging) {
 
 /** Finds a photo that is approved or is the viewer's own. */
 export function findVisiblePhoto(connection, photoId, viewerId = null) {
-  return selectPhotos(connection)
+  return selectPhotosOfVisibleAuthors(connection, viewerId)
     .where('galleryPhotos.id', photoId)
     .where((access) =>
       access.where('galleryPhotos.status', 'approved').orWhere({ userId: viewerId }),
     )
-    .modify(excludeBlockedUsers, viewerId, 'galleryPhotos.userId')
     .first();
 }
 

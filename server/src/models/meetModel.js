@@ -11,23 +11,20 @@ function convertToRow(profile) {
   return { ...profile, interests: JSON.stringify(profile.interests) };
 }
 
-function selectUnblockedProfiles(connection, viewerId) {
+/** Selects the profiles of the members who are neither suspended nor hidden by a block. */
+function selectOtherProfiles(connection, viewerId) {
   return connection('meetProfiles')
+    .joinRaw('STRAIGHT_JOIN users ON users.id = meet_profiles.user_id')
     .select('meetProfiles.*')
+    .whereNull('users.suspendedAt')
     .whereNot('meetProfiles.userId', viewerId)
     .modify(excludeBlockedUsers, viewerId, 'meetProfiles.userId');
 }
 
 /** Selects the visible profiles that fit the preferences of `profile`, and that it fits in turn. */
 function selectCompatibleProfiles(connection, profile) {
-  const query = selectUnblockedProfiles(connection, profile.userId)
-    .joinRaw('STRAIGHT_JOIN users ON users.id = meet_profiles.user_id')
-    .where({
-      'meetProfiles.city': profile.city,
-      purpose: profile.purpose,
-      isVisible: true,
-      suspendedAt: null,
-    })
+  const query = selectOtherProfiles(connection, profile.userId)
+    .where({ 'meetProfiles.city': profile.city, purpose: profile.purpose, isVisible: true })
     .whereBetween('age', [profile.minAge, profile.maxAge])
     .where('minAge', '<=', profile.age)
     .where('maxAge', '>=', profile.age)
@@ -54,7 +51,7 @@ export function findCompatibleProfile(connection, profile, otherProfileId) {
 
 /** A match is a conversation of the kind 'match'. */
 export function listMatches(connection, userId, paging) {
-  const query = selectUnblockedProfiles(connection, userId)
+  const query = selectOtherProfiles(connection, userId)
     .join('participants', 'participants.peerId', 'meetProfiles.userId')
     .join('conversations', 'conversations.id', 'participants.conversationId')
     .select('participants.conversationId', 'conversations.createdAt')

@@ -78,14 +78,21 @@ export function findVisibleMember(connection, viewerId, memberId) {
 }
 
 export function findMemberProfile(connection, viewerId, memberId) {
-  const selectCount = (tableName, condition) => connection(tableName).count().where(condition);
+  const countRelatedMembers = (relatedColumn, condition) =>
+    connection('relationships')
+      .join({ related: 'users' }, 'related.id', relatedColumn)
+      .whereNull('related.suspendedAt')
+      .where(condition)
+      .count();
   return selectVisibleMembers(connection, viewerId)
     .where('users.id', memberId)
     .first(
       'users.createdAt',
-      selectCount('relationships', { userId: memberId, friendship: 'accepted' }).as('friendCount'),
-      selectCount('relationships', { otherId: memberId, isFollowing: true }).as('followerCount'),
-      selectCount('tips', { userId: memberId }).as('tipCount'),
+      countRelatedMembers('otherId', { userId: memberId, friendship: 'accepted' }).as(
+        'friendCount',
+      ),
+      countRelatedMembers('userId', { otherId: memberId, isFollowing: true }).as('followerCount'),
+      connection('tips').where({ userId: memberId }).count().as('tipCount'),
     );
 }
 

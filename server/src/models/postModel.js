@@ -8,6 +8,7 @@ const IS_LIKED_COLUMN =
 
 // Compiled once: building these subqueries for each request takes measurable time.
 const FEED_AUTHORS_SQL = db('relationships')
+  .joinRaw('STRAIGHT_JOIN users ON users.id = relationships.other_id AND suspended_at IS NULL')
   .select('otherId', db.raw("friendship = 'accepted' AS is_friend"))
   .whereRaw("user_id = :viewerId AND (friendship = 'accepted' OR is_following)")
   .modify(excludeBlockedUsers, db.raw(':viewerId'), 'relationships.otherId')
@@ -40,6 +41,7 @@ function selectVisiblePosts(connection, viewerId) {
         .orWhere('posts.userId', viewerId)
         .orWhereIn('posts.userId', friendIds),
     )
+    .whereNull('users.suspendedAt')
     .modify(excludeBlockedUsers, viewerId, 'posts.userId');
 }
 

@@ -8,6 +8,7 @@ import { normalizePhoneNumber } from '../utils/contacts.js';
 import { convertToKurus } from '../utils/money.js';
 import { assertStatusTransition } from '../utils/statusTransitions.js';
 import { addToNow } from '../utils/turkeyTime.js';
+import { deleteLinkedNotifications } from './interactionService.js';
 import { attachMedia, releaseMedia, replaceMedia } from './mediaService.js';
 import { enqueueNotification } from './notificationService.js';
 
@@ -20,6 +21,10 @@ const SELLER_TRANSITIONS = {
   expired: ['active', 'sold'],
   sold: ['active'],
 };
+
+function getAdLink(adId) {
+  return `/ads/${adId}`;
+}
 
 function normalizeContent({
   title,
@@ -56,7 +61,7 @@ async function notifySeller(transaction, ad, { type, reason }) {
     topic: 'account',
     type,
     params: { title: ad.title, days: AD_LIFETIME_DAYS, reason },
-    link: `/ads/${ad.id}`,
+    link: getAdLink(ad.id),
   });
   emitResourceChange(transaction, [ad.userId], 'ads');
 }
@@ -137,6 +142,7 @@ export async function deleteAd(transaction, adId) {
   const ad = assertFound(await adModel.lockAd(transaction, adId));
   await adModel.deleteAd(transaction, adId);
   await releaseMedia(transaction, JSON.parse(ad.photoIds));
+  await deleteLinkedNotifications(transaction, [ad.userId], getAdLink(adId));
 }
 
 async function lockPendingAd(transaction, adId) {
@@ -193,7 +199,7 @@ export async function removeAd(transaction, adId, reason) {
   }
 }
 
-async function expireIfDue(transaction, adId) {
+async function expireAdIfDue(transaction, adId) {
   const ad = await adModel.lockAd(transaction, adId);
   if (ad?.status === 'active' && ad.expiresAt <= new Date()) {
     await adModel.updateAd(transaction, adId, { status: 'expired' });
@@ -204,6 +210,6 @@ async function expireIfDue(transaction, adId) {
 /** Expires the active ads whose `expiresAt` has passed, and notifies their sellers. */
 export async function expireAds() {
   for (const adId of await adModel.listExpiredAdIds(db)) {
-    await db.transaction((transaction) => expireIfDue(transaction, adId));
+    await db.transaction((transaction) => expireAdIfDue(transaction, adId));
   }
 }

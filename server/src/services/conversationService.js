@@ -91,7 +91,7 @@ export async function deleteConversation(transaction, conversationId, userIds) {
   await endLocationShares(transaction, { conversationId });
   await conversationModel.deleteConversation(transaction, conversationId);
   await deleteLinkedNotifications(transaction, userIds, getConversationLink(conversationId));
-  emitResourceChanges(transaction, userIds, ['conversations', 'matches', 'notifications']);
+  emitResourceChanges(transaction, userIds, ['conversations', 'matches']);
 }
 
 /** Marks the messages up to `messageId` as read. The read position never moves back. */

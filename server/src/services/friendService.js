@@ -1,5 +1,6 @@
 import { db } from '../db.js';
 import { ValidationError } from '../errors.js';
+import { deleteNotifications } from '../models/notificationModel.js';
 import * as relationshipModel from '../models/relationshipModel.js';
 import { closeFriendConversation, openConversation } from './conversationService.js';
 import { emitResourceChanges, lockInteraction, notifyOfFirstAction } from './interactionService.js';
@@ -42,9 +43,21 @@ export function addFriend(user, otherId) {
   });
 }
 
+/** A notification of the ended friendship would suppress that of a later request. */
+async function deleteFriendshipNotifications(transaction, { userId, otherId }) {
+  for (const type of ['friendRequested', 'friendAccepted']) {
+    await deleteNotifications(transaction, { userId, actorId: otherId, type });
+    await deleteNotifications(transaction, { userId: otherId, actorId: userId, type });
+  }
+  emitResourceChanges(transaction, [userId, otherId], ['notifications']);
+}
+
 /** Cancels or declines a friend request, or ends a friendship. */
 export function removeFriend(user, otherId) {
   return changeRelationship(user, otherId, async (transaction, pair) => {
+    if ((await relationshipModel.getFriendship(transaction, pair)) === 'accepted') {
+      await deleteFriendshipNotifications(transaction, pair);
+    }
     await relationshipModel.setFriendship(transaction, pair, 'none');
     await closeFriendConversation(transaction, [user.id, otherId]);
     emitResourceChanges(transaction, [user.id, otherId], ['posts', 'conversations']);

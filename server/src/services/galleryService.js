@@ -6,6 +6,7 @@ import { logModerationAction } from '../models/moderationLogModel.js';
 import { lockUser } from '../models/userModel.js';
 import { emitResourceChange } from '../realtime/emitter.js';
 import { assertStatusTransition } from '../utils/statusTransitions.js';
+import { deleteLinkedNotifications } from './interactionService.js';
 import { attachMedia, releaseMedia } from './mediaService.js';
 import { enqueueNotification } from './notificationService.js';
 
@@ -15,6 +16,10 @@ const REVIEW_RESULTS = {
   approve: { status: 'approved', notificationType: 'galleryPhotoApproved' },
   reject: { status: 'rejected', notificationType: 'galleryPhotoRejected' },
 };
+
+function getPhotoLink(photoId) {
+  return `/gallery/${photoId}`;
+}
 
 async function insertPhoto(
   transaction,
@@ -64,17 +69,19 @@ export function reviewPhoto({ moderatorId, photoId, action, reason }) {
       topic: 'account',
       type: notificationType,
       params: { reason },
-      link: `/gallery/${photoId}`,
+      link: getPhotoLink(photoId),
     });
     emitResourceChange(transaction, [photo.userId], 'gallery');
   });
 }
 
-/** Deletes a photo with its files. Does nothing if it no longer exists. */
+/** Deletes a photo with its files and notifications. Does nothing if it no longer exists. */
 export async function deletePhoto(transaction, photoId) {
   const photo = await galleryModel.lockPhoto(transaction, photoId);
   if (photo) {
     await galleryModel.deletePhoto(transaction, photoId);
     await releaseMedia(transaction, [photo.mediaId]);
+    await deleteLinkedNotifications(transaction, [photo.userId], getPhotoLink(photoId));
+    emitResourceChange(transaction, [photo.userId], 'gallery');
   }
 }

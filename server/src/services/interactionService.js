@@ -44,6 +44,7 @@ export async function deleteLinkedNotifications(transaction, userIds, link) {
   for (const userId of userIds) {
     await deleteNotifications(transaction, { userId, link });
   }
+  emitResourceChange(transaction, userIds, 'notifications');
 }
 
 export function emitResourceChanges(transaction, userIds, resources) {

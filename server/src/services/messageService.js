@@ -3,6 +3,7 @@ import { assertFound, InvalidParameterError } from '../errors.js';
 import { findEvent } from '../models/eventModel.js';
 import { findApprovedListing } from '../models/listingModel.js';
 import * as messageModel from '../models/messageModel.js';
+import { deleteNotifications } from '../models/notificationModel.js';
 import { emitToUsers } from '../realtime/emitter.js';
 import { serializeMessage } from '../serializers/chatSerializer.js';
 import {
@@ -36,7 +37,7 @@ async function notifyPeer(transaction, { id: conversationId, userId, peerId }) {
   const link = getConversationLink(conversationId);
   // The peer's view has the name by which the peer knows the sender.
   const peerView = await getConversation(transaction, { conversationId, userId: peerId });
-  await deleteLinkedNotifications(transaction, [peerId], link);
+  await deleteNotifications(transaction, { userId: peerId, link });
   await enqueueNotification(transaction, {
     userId: peerId,
     actorId: userId,
@@ -93,6 +94,6 @@ export async function deleteMessage(transaction, messageId) {
       userIds,
       getConversationLink(message.conversationId),
     );
-    emitResourceChanges(transaction, userIds, ['conversations', 'messages', 'notifications']);
+    emitResourceChanges(transaction, userIds, ['conversations', 'messages']);
   }
 }

@@ -6,6 +6,7 @@ import { deleteNotifications } from '../models/notificationModel.js';
 import * as postModel from '../models/postModel.js';
 import { lockUser } from '../models/userModel.js';
 import {
+  deleteLinkedNotifications,
   emitResourceChanges,
   lockInteraction,
   notifyOfAction,
@@ -51,8 +52,8 @@ export async function deletePost(transaction, postId) {
   if (post) {
     await postModel.deletePost(transaction, postId);
     await releaseMedia(transaction, postModel.listPostMediaIds(post));
-    await deleteNotifications(transaction, { userId: post.userId, link: getPostLink(postId) });
-    emitResourceChanges(transaction, [post.userId], ['posts', 'notifications']);
+    await deleteLinkedNotifications(transaction, [post.userId], getPostLink(postId));
+    emitResourceChanges(transaction, [post.userId], ['posts']);
   }
 }
 

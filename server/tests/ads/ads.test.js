@@ -230,6 +230,15 @@ describe('browsing ads', () => {
 });
 
 describe('managing ads', () => {
+  it('deletes an ad’s notifications with it', async () => {
+    const { body: ad } = await postAd();
+    await approveAd(ad);
+
+    await seller.api.delete(`/ads/${ad.id}`);
+
+    expect(await listNotifications(seller)).toEqual([]);
+  });
+
   it('deletes an ad’s photos with it', async () => {
     const { body: ad } = await postAd({ photoIds: [(await createPhoto(seller)).id] });
 

@@ -72,6 +72,15 @@ describe('gallery', () => {
     await expect.poll(async () => (await downloadFile(photo.url)).status).toBe(404);
   });
 
+  it('deletes the notifications with an own photo', async () => {
+    const { member, moderator, photo } = await submitPhoto();
+    await moderator.api.post(`/moderation/gallery/${photo.id}/approve`).expect(204);
+
+    await member.api.delete(`/gallery/${photo.id}`);
+
+    expect(await listNotifications(member)).toEqual([]);
+  });
+
   it('refuses to delete another member’s photo', async () => {
     const { photo } = await submitPhoto();
 

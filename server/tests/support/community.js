@@ -1,6 +1,7 @@
 import { getUserRoom, io } from '../../src/realtime/emitter.js';
 import { connectSocket, waitForEvent } from './api.js';
 import { createFriendship, createMatch, createMeetProfile } from './communityFactories.js';
+import { createListing } from './factories.js';
 import { createMember } from './members.js';
 
 const POSITION = { lat: 40.9903, lng: 29.0292 };
@@ -35,6 +36,20 @@ export function postMessage(member, conversationId, fields) {
   return member.api
     .post(`/conversations/${conversationId}/messages`)
     .send({ text: 'Merhaba', ...fields });
+}
+
+export function blockMember(blocker, blocked) {
+  return blocker.api.put(`/members/${blocked.id}/block`).expect(204);
+}
+
+/** Writes to a new listing of `owner`, and returns the id of the conversation. */
+export async function sendEnquiry(customer, owner) {
+  const listing = await createListing({ ownerId: owner.id });
+  const { body } = await customer.api
+    .post('/conversations')
+    .send({ kind: 'listing', subjectId: listing.id });
+  await postMessage(customer, body.id).expect(201);
+  return body.id;
 }
 
 export function postLocationShare(member, conversationId, minutes = 15) {
