@@ -82,7 +82,7 @@ SuspensionPage:
 ModerationAction:
   type: object
   additionalProperties: false
-  required: [id, moderatorName, action, targetType, targetId, reason, createdAt]
+  required: [id, moderatorName, action, targetType, targetId, targetName, reason, createdAt]
   properties:
     id: { $ref: 'common.yaml#/Id' }
     moderatorName: { type: string, nullable: true }
@@ -106,6 +106,7 @@ ModerationAction:
       }
     targetType: { type: string }
     targetId: { type: string }
+    targetName: { type: string, nullable: true }
     reason: { type: string, nullable: true }
     createdAt: { type: string, format: date-time }
 

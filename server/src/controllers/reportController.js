@@ -1,8 +1,8 @@
 import { db } from '../db.js';
-import * as moderationLogModel from '../models/moderationLogModel.js';
 import { listOpenReports } from '../models/reportModel.js';
 import { listSuspendedUsers } from '../models/userModel.js';
 import { serializeReport, serializeSuspension } from '../serializers/reportSerializer.js';
+import * as moderationLogService from '../services/moderationLogService.js';
 import * as reportService from '../services/reportService.js';
 import * as suspensionService from '../services/suspensionService.js';
 import { mapPage } from '../utils/paging.js';
@@ -49,5 +49,5 @@ export async function restoreMember({ params, user }, response) {
 }
 
 export async function listModerationActions(request, response) {
-  response.json(await moderationLogModel.listModerationActions(db, request.query));
+  response.json(await moderationLogService.listModerationActions(request.query));
 }

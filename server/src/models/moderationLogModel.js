@@ -9,6 +9,7 @@ import { fetchPage, sortNewestFirst } from '../utils/paging.js';
  * @param {string} entry.targetType
  * @param {string} entry.targetId
  * @param {string} [entry.reason]
+ * @param {string} [entry.deletedTargetName] Only for editorial content, never for a member's.
  */
 export function logModerationAction(transaction, entry) {
   return transaction('moderationActions').insert({ ...entry, createdAt: new Date() });
@@ -24,6 +25,7 @@ export function listModerationActions(connection, paging) {
       'targetType',
       'targetId',
       'reason',
+      'deletedTargetName',
       { moderatorName: 'users.displayName' },
     );
   return fetchPage(query, paging, sortNewestFirst('moderationActions'));

@@ -3,6 +3,7 @@ import { db } from '../db.js';
 import { ValidationError } from '../errors.js';
 import { findListingSummaries } from '../models/listingModel.js';
 import { logModerationAction } from '../models/moderationLogModel.js';
+import { findTargetNames } from '../models/moderationTargetModel.js';
 import { replaceMedia } from './mediaService.js';
 
 /**
@@ -13,9 +14,17 @@ import { replaceMedia } from './mediaService.js';
  */
 export function applyEditorChange(entry, applyChange) {
   return db.transaction(async (transaction) => {
+    const deletedNames =
+      entry.action === 'delete'
+        ? await findTargetNames(transaction, entry.targetType, [entry.targetId])
+        : {};
     const createdId = await applyChange(transaction);
     const targetId = entry.targetId ?? createdId;
-    await logModerationAction(transaction, { ...entry, targetId });
+    await logModerationAction(transaction, {
+      ...entry,
+      targetId,
+      deletedTargetName: deletedNames[targetId],
+    });
     return targetId;
   });
 }

@@ -3,7 +3,7 @@ import { useModerationActions } from '../../hooks/reports/useReports';
 import { accents } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
-import { Card, EmptyState, ListRow, PagedList } from '../ui';
+import { Card, Column, EmptyState, IconTile, PagedList, Row, Text } from '../ui';
 
 const ACTION_ICONS = {
   approve: { icon: 'checkmark', color: accents.green },
@@ -19,26 +19,40 @@ const ACTION_ICONS = {
   restore: { icon: 'refresh', color: accents.green },
 };
 
+function LogEntryCard({ entry }) {
+  const { t } = useTranslation('reports');
+  const { action, targetType, targetId, targetName, moderatorName, reason, createdAt } = entry;
+
+  return (
+    <Card accessible>
+      <Row gap={12} align="flex-start">
+        <IconTile {...ACTION_ICONS[action]} />
+        <Column fill gap={2}>
+          <Text variant="captionStrong" color="textMuted">
+            {joinDetails(t(`log.actions.${action}`), t(`targets.${targetType}`))}
+          </Text>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {targetName ??
+              t('log.targetNumber', { target: t(`targets.${targetType}`), number: targetId })}
+          </Text>
+          {Boolean(reason) && <Text>{`“${reason}”`}</Text>}
+          <Text variant="caption" color="textMuted">
+            {joinDetails(moderatorName, formatDateTime(createdAt))}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
 export function ModerationLog() {
   const { t } = useTranslation('reports');
-
-  function renderEntry({ action, targetType, moderatorName, reason, createdAt }) {
-    return (
-      <Card isPadded={false}>
-        <ListRow
-          {...ACTION_ICONS[action]}
-          title={joinDetails(t(`log.actions.${action}`), t(`targets.${targetType}`))}
-          subtitle={joinDetails(moderatorName, formatDateTime(createdAt), reason)}
-        />
-      </Card>
-    );
-  }
 
   return (
     <PagedList
       query={useModerationActions()}
       gap={8}
-      renderItem={renderEntry}
+      renderItem={(entry) => <LogEntryCard entry={entry} />}
       empty={
         <EmptyState
           artwork="bookings"
