@@ -1,9 +1,13 @@
 import { DEFAULT_NOTIFICATION_SETTINGS } from '../constants/notifications.js';
 import { insertRow } from '../db.js';
-import { fetchPage, sortNewestFirst } from '../utils/paging.js';
+import { fetchPage } from '../utils/paging.js';
 import { tokenizeText } from '../utils/searchText.js';
 
 const MAX_SEARCH_NAME_LENGTH = 200;
+const LATEST_SUSPENSION_FIRST = [
+  { column: 'users.suspendedAt', order: 'desc' },
+  { column: 'users.id', order: 'desc' },
+];
 
 /** The columns that `serializeAuthor` reads, for a query that joins `users`. */
 export const AUTHOR_COLUMNS = {
@@ -51,7 +55,7 @@ export function listSuspendedUsers(connection, paging) {
   const query = connection('users')
     .whereNotNull('suspendedAt')
     .select('id', 'suspendedAt', 'suspensionReason', AUTHOR_COLUMNS);
-  return fetchPage(query, paging, sortNewestFirst('users'));
+  return fetchPage(query, paging, LATEST_SUSPENSION_FIRST);
 }
 
 export function deleteUser(transaction, userId) {

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { connectSocket, guestApi, waitForEvent } from '../support/api.js';
+import { fetchAllPages } from '../support/catalog.js';
+import { advanceTime } from '../support/clock.js';
 import { createMember, createModerator } from '../support/members.js';
 import { getLatestCode } from '../support/messages.js';
 
@@ -50,6 +52,21 @@ describe('suspension', () => {
     await moderator.api.delete(`/moderation/suspensions/${suspension.id}`);
 
     expect((await signIn(member)).status).toBe(200);
+  });
+
+  it('lists the latest suspension first', async () => {
+    const [moderator, olderMember, newerMember] = [
+      await createModerator(),
+      await createMember(),
+      await createMember(),
+    ];
+    await suspendMember(moderator, newerMember);
+    advanceTime(1, 'minute');
+    await suspendMember(moderator, olderMember);
+
+    const suspensions = await fetchAllPages(moderator.api, '/moderation/suspensions', { limit: 1 });
+
+    expect(suspensions.map(({ id }) => id)).toEqual([olderMember.id, newerMember.id]);
   });
 
   it('refuses to suspend a moderator', async () => {

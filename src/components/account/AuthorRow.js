@@ -4,13 +4,24 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import { Avatar, Column, IconButton, Row, Text, Touchable } from '../ui';
 
-/** The top row of a member's content, with its overflow menu. The author opens their profile. */
-export function AuthorRow({ author, subtitle, isOverImage = false, onOpenMenu }) {
+/**
+ * The top row of a member's content, with its overflow menu. The author opens their profile,
+ * unless `isSuspended`, since a suspended member has none.
+ */
+export function AuthorRow({
+  author,
+  subtitle,
+  isOverImage = false,
+  isSuspended = false,
+  onOpenMenu,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Row gap={10}>
       <Touchable
+        disabled={isSuspended}
+        isDimmed={false}
         style={styles.author}
         onPress={() => navigation.navigate('Member', { memberId: author.id })}
       >

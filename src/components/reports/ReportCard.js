@@ -10,6 +10,7 @@ import { formatTimeAgo } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { Badge, Card, Column, Row, Text, WriteButton } from '../ui';
 import { ReportedContent } from './ReportedContent';
+import { ReportTargetLink } from './ReportTargetLink';
 
 export function ReportCard({ report }) {
   const { t } = useTranslation('reports');
@@ -69,20 +70,22 @@ export function ReportCard({ report }) {
           onPress={askToRemove}
         />
       </Row>
-      {report.author && !report.isAuthorSuspended && (
-        <WriteButton
-          variant="link"
-          icon="ban"
-          label={t('queue.suspend')}
-          style={styles.link}
-          onPress={askToSuspend}
-        />
-      )}
+      <Row wrap justify="space-evenly" style={styles.links}>
+        <ReportTargetLink report={report} />
+        {report.author && !report.isAuthorSuspended && (
+          <WriteButton
+            variant="link"
+            icon="ban"
+            label={t('queue.suspend')}
+            onPress={askToSuspend}
+          />
+        )}
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   button: { flex: 1 },
-  link: { marginVertical: -8 },
+  links: { rowGap: 0, marginVertical: -8 },
 });

@@ -13,6 +13,7 @@ export function ReportedContent({ report: { author, isAuthorSuspended, content }
       {author && (
         <AuthorRow
           author={author}
+          isSuspended={isAuthorSuspended}
           subtitle={t(isAuthorSuspended ? 'queue.suspendedAuthor' : 'queue.author')}
         />
       )}

@@ -9,7 +9,11 @@ function SuspensionCard({ suspension }) {
   const restoration = useRestoreMember();
   return (
     <Card>
-      <AuthorRow author={suspension.member} subtitle={formatDateTime(suspension.suspendedAt)} />
+      <AuthorRow
+        isSuspended
+        author={suspension.member}
+        subtitle={formatDateTime(suspension.suspendedAt)}
+      />
       <Notice tone="danger" icon="ban" text={suspension.reason} />
       <WriteButton
         isCompact
