@@ -1,3 +1,5 @@
+import { buildAuthor } from './factories';
+
 export function buildArticle(fields) {
   return {
     id: '30',
@@ -62,6 +64,34 @@ export function buildReminder(fields) {
     providerName: 'Mavi Gaz',
     subscriberNo: '20 418',
     dueDay: 12,
+    ...fields,
+  };
+}
+
+export function buildProvider(fields) {
+  return {
+    id: '1',
+    city: 'istanbul',
+    utility: 'gas',
+    name: 'Mavi Gaz',
+    serviceArea: 'Whole province',
+    linkType: 'payment',
+    url: 'https://pay.gas.example',
+    ...fields,
+  };
+}
+
+export function buildTicket(fields) {
+  const text = 'We moved it.';
+  const at = '2027-01-09T10:00:00.000Z';
+  return {
+    id: '70',
+    subject: 'Wrong pin',
+    author: buildAuthor(),
+    status: 'answered',
+    lastText: text,
+    updatedAt: at,
+    messages: [{ id: '1', from: 'moderator', text, screenshot: null, at }],
     ...fields,
   };
 }

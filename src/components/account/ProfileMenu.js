@@ -3,9 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { PROFILE_MENU } from '../../constants/menus';
 import { useMember } from '../../stores/sessionStore';
 import { ListRow, RowGroup } from '../ui';
-import { AdSummaryRow, BookingSummaryRow, ListingSummaryRow } from './SummaryRows';
+import {
+  AdSummaryRow,
+  BookingSummaryRow,
+  ListingSummaryRow,
+  ModerationSummaryRow,
+} from './SummaryRows';
 
 const SUMMARY_ROWS_BY_ROUTE = {
+  Moderation: ModerationSummaryRow,
   MyBookings: BookingSummaryRow,
   MyAds: AdSummaryRow,
   MyListings: ListingSummaryRow,

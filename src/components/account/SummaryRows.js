@@ -2,8 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { useOwnAds } from '../../hooks/ads/useAds';
 import { useBookings } from '../../hooks/bookings/useBookings';
 import { useOwnedListings } from '../../hooks/business/useOwnedListings';
+import { useQueueCounts } from '../../hooks/moderation/useQueueCounts';
 import { formatDateRange } from '../../utils/bookingText';
 import { Badge, ListRow, StatusBadge } from '../ui';
+
+export function ModerationSummaryRow(props) {
+  const { t } = useTranslation('moderation');
+  const { data: counts = {} } = useQueueCounts();
+  const total = Object.values(counts).reduce((sum, count) => sum + count, 0);
+  const badge = total > 0 ? <Badge tone="warning" label={t('waiting', { total })} /> : undefined;
+
+  return <ListRow {...props} trailing={badge} />;
+}
 
 export function BookingSummaryRow(props) {
   const { data: [nextBooking] = [] } = useBookings({ period: 'current' });
@@ -25,9 +35,10 @@ export function AdSummaryRow(props) {
 export function ListingSummaryRow(props) {
   const { t } = useTranslation('business');
   const { data: listings = [] } = useOwnedListings();
-  const listing = listings.find(({ requestCount }) => requestCount > 0) ?? listings[0];
-  const requestBadge = listing?.requestCount ? (
-    <Badge tone="warning" label={t('requestCount', { count: listing.requestCount })} />
+  const requestCount = listings.reduce((sum, listing) => sum + listing.requestCount, 0);
+  const listing = listings.find((candidate) => candidate.requestCount > 0) ?? listings[0];
+  const requestBadge = requestCount ? (
+    <Badge tone="warning" label={t('requestCount', { count: requestCount })} />
   ) : undefined;
 
   return <ListRow {...props} subtitle={listing?.details.name} trailing={requestBadge} />;

@@ -4,11 +4,12 @@ import { usePagedQuery } from '../usePagedQuery';
 
 // `role` is 'member' for the viewer's own tickets, or 'moderator' for those in the queue.
 
+const QUERY_KEYS_BY_ROLE = { member: ['tickets'], moderator: ['moderation', 'tickets'] };
 const meta = { invalidates: ['tickets', 'moderation'] };
 
 export function useTickets(role, params) {
   return usePagedQuery({
-    queryKey: ['tickets', role, 'list'],
+    queryKey: [...QUERY_KEYS_BY_ROLE[role], 'list'],
     fetchPage: (pageParams) => ticketsApi.listTickets(role, pageParams),
     params,
   });
@@ -16,7 +17,7 @@ export function useTickets(role, params) {
 
 export function useTicket(role, ticketId) {
   return useQuery({
-    queryKey: ['tickets', role, 'detail', ticketId],
+    queryKey: [...QUERY_KEYS_BY_ROLE[role], 'detail', ticketId],
     queryFn: () => ticketsApi.getTicket(role, ticketId),
   });
 }

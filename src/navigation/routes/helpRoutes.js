@@ -1,5 +1,6 @@
 import { HelpScreen } from '../../screens/help/HelpScreen';
 import { NewTicketScreen } from '../../screens/help/NewTicketScreen';
+import { QueuedTicketScreen } from '../../screens/help/QueuedTicketScreen';
 import { TicketScreen } from '../../screens/help/TicketScreen';
 
 export const helpRoutes = [
@@ -21,7 +22,7 @@ export const helpRoutes = [
   {
     name: 'QueuedTicket',
     path: 'moderation/tickets/:ticketId',
-    component: TicketScreen,
+    component: QueuedTicketScreen,
     access: 'moderator',
     titleKey: 'help:queue',
   },

@@ -1,0 +1,51 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../constants/limits';
+import { useCloseTicket, useReplyToTicket } from '../../hooks/help/useTickets';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { Button, FormScreen, FormTextField } from '../ui';
+import { TicketThread } from './TicketThread';
+
+export function TicketReplyForm({ title, ticket, viewerRole }) {
+  const { t } = useTranslation('help');
+  const replyMutation = useReplyToTicket(viewerRole, ticket.id);
+  const closeMutation = useCloseTicket(viewerRole, ticket.id);
+  const { control, handleSubmit, reset, formState } = useForm({ defaultValues: { text: '' } });
+  const { label, disabled, onPress } = useConfirmedAction({
+    label: t('close'),
+    title: t('closeTitle'),
+    message: t('closeMessage'),
+    onConfirm: closeMutation.mutate,
+  });
+
+  function submitReply({ text }) {
+    replyMutation.mutate(text, { onSuccess: () => reset() });
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      submitLabel={t('sendReply')}
+      isDirty={formState.isDirty}
+      isBusy={replyMutation.isPending}
+      onSubmit={handleSubmit(submitReply)}
+    >
+      <TicketThread ticket={ticket} />
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('reply')}
+        limits={LIMITS.TicketMessageInput.text}
+        multiline
+      />
+      <Button
+        variant="secondary"
+        icon="checkmark-done"
+        label={label}
+        disabled={disabled}
+        isBusy={closeMutation.isPending}
+        onPress={onPress}
+      />
+    </FormScreen>
+  );
+}
