@@ -1,9 +1,11 @@
 import { setCredentials } from '../api/client';
+import i18n from '../locales/i18n';
 import { resetMemberStores } from '../stores/persistedStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { openOfflineCache } from './offlineCache';
 import { queryClient } from './queryClient';
 import { connectRealtime, disconnectRealtime } from './realtime';
+import { showErrorToast } from './toast';
 
 const TOKEN_KEY = 'sessionToken';
 
@@ -19,8 +21,13 @@ export async function clearSession(device) {
   await device.files.clearDraftFiles();
 }
 
+function handleRevocation(device) {
+  showErrorToast(i18n.t('account:sessionEnded'));
+  return clearSession(device);
+}
+
 function activateToken(device, token) {
-  setCredentials({ token, onRevoked: () => clearSession(device) });
+  setCredentials({ token, onRevoked: () => handleRevocation(device) });
   connectRealtime(token);
 }
 

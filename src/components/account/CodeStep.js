@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCountdown } from '../../hooks/useCountdown';
 import { formatPhone } from '../../utils/format';
-import { Button, Row } from '../ui';
+import { Button, Row, Text } from '../ui';
 import { CODE_LENGTH, CodeField } from './CodeField';
 import { StepHeading } from './StepHeading';
 
@@ -11,6 +11,7 @@ export function CodeStep({
   resendAt,
   error,
   isBusy,
+  isResending,
   onSubmit,
   onResend,
   onChangeContact,
@@ -41,12 +42,11 @@ export function CodeStep({
       />
       <Row wrap justify="space-between">
         <Button variant="link" label={t('common:change')} onPress={onChangeContact} />
-        <Button
-          variant="link"
-          label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
-          disabled={seconds > 0}
-          onPress={onResend}
-        />
+        {seconds > 0 ? (
+          <Text color="textMuted">{t('code.resendIn', { seconds })}</Text>
+        ) : (
+          <Button variant="link" label={t('code.resend')} isBusy={isResending} onPress={onResend} />
+        )}
       </Row>
     </>
   );

@@ -1,14 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { CONTACT_ICONS } from '../../constants/contacts';
 import { useContactTypes } from '../../hooks/account/useAccount';
-import { accents } from '../../theme';
 import { formatPhone } from '../../utils/format';
 import { Field, ListRow, RowGroup } from '../ui';
-
-const ICONS = {
-  phone: { icon: 'call', color: accents.green },
-  email: { icon: 'mail', color: accents.blue },
-};
 
 export function ContactList({ member }) {
   const { t } = useTranslation('account');
@@ -20,7 +15,7 @@ export function ContactList({ member }) {
         {useContactTypes().map((contactType) => (
           <ListRow
             key={contactType}
-            {...ICONS[contactType]}
+            {...CONTACT_ICONS[contactType]}
             title={
               member[contactType]
                 ? formatPhone(member[contactType])

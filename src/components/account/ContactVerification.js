@@ -30,11 +30,30 @@ export function ContactVerification({
   const contactType = chosenType ?? contactTypes[0];
   const { icon, ...inputProps } = INPUTS[contactType];
   const text = textByType[contactType];
+  const canSend = text.trim() !== '' && !requestCode.isPending;
 
   function changeInput(type, nextText = textByType[type]) {
     setChosenType(type);
     setTextByType({ ...textByType, [type]: nextText });
     requestCode.reset();
+  }
+
+  /** A code that was sent within the last minute is still valid, so the form asks for that one. */
+  function handleRequestError({ code }) {
+    if (code === 'codeRecentlySent' && !sentCode) {
+      requestCode.reset();
+      setSentCode({ contact: text.trim(), resendAt: 0 });
+    }
+  }
+
+  function submitCode(code) {
+    requestCode.reset();
+    verification.mutate({ [contactType]: sentCode.contact, code }, { onSuccess: onVerified });
+  }
+
+  function returnToContact() {
+    requestCode.reset();
+    setSentCode(null);
   }
 
   function sendCode() {
@@ -44,6 +63,7 @@ export function ContactVerification({
       {
         onSuccess: ({ contact, resendAfterSeconds }) =>
           setSentCode({ contact, resendAt: Date.now() + resendAfterSeconds * 1000 }),
+        onError: handleRequestError,
       },
     );
   }
@@ -55,11 +75,10 @@ export function ContactVerification({
         {...sentCode}
         error={(verification.error ?? requestCode.error)?.message}
         isBusy={verification.isPending}
-        onSubmit={(code) =>
-          verification.mutate({ [contactType]: sentCode.contact, code }, { onSuccess: onVerified })
-        }
+        isResending={requestCode.isPending}
+        onSubmit={submitCode}
         onResend={sendCode}
-        onChangeContact={() => setSentCode(null)}
+        onChangeContact={returnToContact}
       />
     );
   }
@@ -85,7 +104,7 @@ export function ContactVerification({
         autoCorrect={false}
         enterKeyHint="send"
         onChangeText={(nextText) => changeInput(contactType, nextText)}
-        onSubmitEditing={sendCode}
+        onSubmitEditing={canSend ? sendCode : undefined}
         {...inputProps}
       />
       <Button

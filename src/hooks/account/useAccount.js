@@ -46,11 +46,24 @@ export function useSignOut() {
   });
 }
 
+/** The account may have been completed on another device, or prepared by `moderator:add`. */
+async function discardEmptyAccount() {
+  const { displayName, role } = await accountApi.getAccount();
+  const isEmpty = displayName === '' && role === 'member';
+  await (isEmpty ? accountApi.deleteAccount() : accountApi.revokeSession());
+}
+
+/** Undoes a first sign-in, so that its contact can be added to the user's existing account. */
+export function useCancelSignUp() {
+  const device = useDevice();
+  return useMutation({ mutationFn: discardEmptyAccount, onSuccess: () => clearSession(device) });
+}
+
 export function useAddContact() {
   return useMutation({
     mutationFn: accountApi.addContact,
     onSuccess: updateCurrentUser,
-    ...SILENT,
+    meta: { ...SILENT.meta, invalidates: ['notificationSettings'] },
   });
 }
 

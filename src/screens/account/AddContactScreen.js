@@ -3,10 +3,13 @@ import { ContactVerification } from '../../components/account/ContactVerificatio
 import { Screen, ScrollContent } from '../../components/ui';
 import { useAddContact } from '../../hooks/account/useAccount';
 import { showSuccessToast } from '../../services/toast';
+import { useMember } from '../../stores/sessionStore';
+import { formatPhone } from '../../utils/format';
 
 export function AddContactScreen({ navigation, route }) {
   const { t } = useTranslation('account');
   const { contactType } = route.params;
+  const currentContact = useMember()[contactType];
 
   function handleVerified() {
     showSuccessToast(t('contact.saved'));
@@ -18,7 +21,11 @@ export function AddContactScreen({ navigation, route }) {
       <ScrollContent>
         <ContactVerification
           title={t(`contact.${contactType}.label`)}
-          message={t('contact.message')}
+          message={
+            currentContact
+              ? t('contact.replaceMessage', { contact: formatPhone(currentContact) })
+              : t('contact.message')
+          }
           contactTypes={[contactType]}
           verification={useAddContact()}
           onVerified={handleVerified}

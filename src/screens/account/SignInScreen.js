@@ -46,7 +46,7 @@ export function SignInScreen({ navigation }) {
         <Picture source={ARTWORK.izmir} style={styles.artwork} />
         <View style={[styles.form, { paddingBottom: insets.bottom + 16 }]}>
           {needsProfile ? (
-            <ProfileStep onSaved={finishSignIn} />
+            <ProfileStep onSaved={finishSignIn} onCancelled={() => setNeedsProfile(false)} />
           ) : (
             <ContactVerification
               title={t('signIn.title')}

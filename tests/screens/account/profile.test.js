@@ -23,12 +23,15 @@ describe('profile menu', () => {
     expect(await screen.findByText('Sofa')).toBeOnTheScreen();
   });
 
-  it('shows the open request count of an owned listing', async () => {
+  it('shows the open request count of all owned listings', async () => {
     await renderProfile({
-      'GET /me/listings': buildPage([buildOwnedListing({ requestCount: 2 })]),
+      'GET /me/listings': buildPage([
+        buildOwnedListing({ requestCount: 2 }),
+        buildOwnedListing({ id: '11', requestCount: 1 }),
+      ]),
     });
 
-    expect(await screen.findByText(/^2 .*requests/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^3 .*requests/)).toBeOnTheScreen();
   });
 
   it('opens the trip history from "My taxi trips"', async () => {
@@ -37,5 +40,23 @@ describe('profile menu', () => {
     await pressButton('My taxi trips');
 
     expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
+  });
+});
+
+describe('contacts', () => {
+  it('says which contact a new one replaces', async () => {
+    await renderApp({ path: '/profile/contacts/email', user: buildAccount() });
+
+    expect(await screen.findByText(/replaces anna@turkuaz.test/)).toBeOnTheScreen();
+  });
+});
+
+describe('preferences', () => {
+  it('lets a guest change the language', async () => {
+    await renderApp({ path: '/preferences' });
+
+    await pressButton('Türkçe', 'radio');
+
+    expect(await screen.findByText('Dil ve görünüm')).toBeOnTheScreen();
   });
 });

@@ -37,10 +37,12 @@ describe('sign-in', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('That code isn’t right.');
   });
 
-  it('disables resending during the countdown', async () => {
+  it('offers no resending during the countdown', async () => {
     await requestCode();
 
-    expect(await screen.findByRole('button', { name: /New code in \d+ s/ })).toBeDisabled();
+    await screen.findByText(/New code in \d+ s/);
+
+    expect(screen.queryByText('Send a new code')).toBeNull();
   });
 
   it('keeps the input if the server is unreachable', async () => {
@@ -58,26 +60,65 @@ describe('sign-in', () => {
 
     expect(screen.queryByRole('tab', { name: 'Phone' })).toBeNull();
   });
+
+  it('asks for the earlier code if one was just sent', async () => {
+    const refusal = buildRefusal(429, 'We just sent a code.');
+    refusal.response.data.error.code = 'codeRecentlySent';
+
+    await requestCode({ 'POST /auth/request': refusal });
+
+    expect(await screen.findByLabelText('Six-digit code')).toBeOnTheScreen();
+  });
 });
 
-describe('session', () => {
-  it('becomes a guest when the server has revoked the token', async () => {
-    await renderApp({
+describe('cancelling a first sign-in', () => {
+  async function cancelSignUp(storedFields) {
+    const app = await requestCode({
+      'POST /auth/verify': { token: 'new-token', user: buildAccount({ displayName: '' }) },
+      'GET /me': buildAccount(storedFields),
+      'DELETE /me': null,
+      'POST /auth/sign-out': null,
+    });
+    await typeText('Six-digit code', '123456');
+    await pressButton('I already have an account');
+    await screen.findByLabelText('Phone number');
+    return app;
+  }
+
+  it('deletes the empty account', async () => {
+    const { listRequests } = await cancelSignUp({ displayName: '' });
+
+    expect(listRequests('DELETE /me')).toHaveLength(1);
+  });
+
+  it.each([{ displayName: 'Anna' }, { displayName: '', role: 'moderator' }])(
+    'keeps an account that has %j',
+    async (storedFields) => {
+      const { listRequests } = await cancelSignUp(storedFields);
+
+      expect(listRequests('DELETE /me')).toEqual([]);
+    },
+  );
+});
+
+describe('revoked session', () => {
+  function renderRevokedSession() {
+    return renderApp({
       path: '/profile',
       user: buildAccount(),
       responses: { 'GET /me': buildRefusal(401, 'Sign in.') },
     });
+  }
+
+  it('turns the member into a guest', async () => {
+    await renderRevokedSession();
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
-});
 
-describe('preferences', () => {
-  it('lets a guest change the language', async () => {
-    await renderApp({ path: '/preferences' });
+  it('tells the member that they were signed out', async () => {
+    await renderRevokedSession();
 
-    await pressButton('Türkçe', 'radio');
-
-    expect(await screen.findByText('Dil ve görünüm')).toBeOnTheScreen();
+    expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
   });
 });
