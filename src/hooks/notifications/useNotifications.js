@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import * as notificationsApi from '../../api/notifications';
+import { useDevice } from '../../contexts/DeviceContext';
 import { useMember } from '../../stores/sessionStore';
 import { useOptimisticMutation } from '../useOptimisticMutation';
 import { usePagedQuery } from '../usePagedQuery';
@@ -43,6 +44,17 @@ export function useNotificationSettings() {
     queryKey: SETTINGS_QUERY_KEY,
     queryFn: notificationsApi.getNotificationSettings,
   });
+}
+
+/** Returns undefined until it is known. It is read again when the app returns to the foreground. */
+export function useHasNotificationPermission() {
+  const { notifications } = useDevice();
+  const { data: hasPermission } = useQuery({
+    queryKey: ['notificationPermission'],
+    queryFn: () => notifications.hasPermission(),
+    networkMode: 'always',
+  });
+  return hasPermission;
 }
 
 export function useSetNotificationToggle() {

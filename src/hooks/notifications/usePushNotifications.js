@@ -7,6 +7,7 @@ import { refreshQueries } from '../../services/queryClient';
 import { createMemberStore } from '../../stores/persistedStore';
 import { useMember } from '../../stores/sessionStore';
 import { useIsOffline } from '../useIsOffline';
+import { useHasNotificationPermission } from './useNotifications';
 
 const usePushStore = createMemberStore('push', () => ({ registeredToken: null }));
 
@@ -26,6 +27,7 @@ export function usePushNotifications() {
   const { notifications, pushService } = useDevice();
   const linkTo = useLinkTo();
   const isOffline = useIsOffline();
+  const hasPermission = Boolean(useHasNotificationPermission());
   const canReceivePushes = Boolean(useMember() && pushService);
   const { mutate: register } = useMutation({
     mutationFn: registerDevice,
@@ -35,6 +37,7 @@ export function usePushNotifications() {
 
   useEffect(() => notifications.onOpen(linkTo), [notifications, linkTo]);
 
+  // `hasPermission` repeats the registration after the user allows notifications in the settings.
   useEffect(() => {
     if (!canReceivePushes || isOffline) {
       return undefined;
@@ -45,5 +48,5 @@ export function usePushNotifications() {
       // A push can arrive while the socket is disconnected.
       refreshQueries();
     });
-  }, [canReceivePushes, isOffline, notifications, pushService, register]);
+  }, [canReceivePushes, hasPermission, isOffline, notifications, pushService, register]);
 }

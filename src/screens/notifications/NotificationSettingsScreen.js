@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { SettingsNotices } from '../../components/notifications/SettingsNotices';
 import { TopicSettingsCard } from '../../components/notifications/TopicSettingsCard';
 import { QueryView, Screen, ScrollContent, SkeletonList } from '../../components/ui';
 import { NOTIFICATION_TOPICS } from '../../constants/notificationTopics';
@@ -11,6 +12,7 @@ export function NotificationSettingsScreen() {
       <QueryView query={useNotificationSettings()} skeleton={<SkeletonList shape="text" />}>
         {(settings) => (
           <ScrollContent>
+            <SettingsNotices settings={settings} />
             {Object.keys(NOTIFICATION_TOPICS).map((topic) => (
               <TopicSettingsCard key={topic} topic={topic} settings={settings} />
             ))}
