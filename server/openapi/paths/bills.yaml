@@ -5,6 +5,7 @@
     security: []
     parameters:
       - $ref: '../parameters.yaml#/City'
+      - $ref: '../parameters.yaml#/Query'
       - $ref: '../parameters.yaml#/Cursor'
       - $ref: '../parameters.yaml#/Limit'
     responses:

@@ -43,6 +43,14 @@ describe('utility providers', () => {
     expect(await findProvider(city, name)).toMatchObject(expectedLink);
   });
 
+  it('finds a provider by name in any city', async () => {
+    await seedProviders(db);
+
+    const { body } = await guestApi.get('/bills/providers').query({ q: 'igdas' });
+
+    expect(body.items).toMatchObject([{ name: 'İGDAŞ', city: 'istanbul' }]);
+  });
+
   it('translates the service area', async () => {
     expect(await findProvider('antalya', 'ASAT', 'ru')).toMatchObject({
       serviceArea: 'Вся провинция',

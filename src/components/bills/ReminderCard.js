@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { UTILITIES } from '../../constants/utilities';
-import { useDeleteReminder, useProviders } from '../../hooks/bills/useBills';
-import { useArea } from '../../hooks/catalog/useArea';
+import { useDeleteReminder, useReminderProvider } from '../../hooks/bills/useBills';
 import { useDeleteAction } from '../../hooks/useDeleteAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
@@ -21,8 +20,7 @@ export function ReminderCard({ reminder }) {
   const { dayCount, isSoon } = getDueStatus(reminder);
   const title = getReminderTitle(reminder);
   const openWebPage = useOpenWebPage();
-  const { data: providers } = useProviders(useArea().city);
-  const provider = providers?.find(({ name }) => name === reminder.providerName);
+  const provider = useReminderProvider(reminder);
   const actions = [
     {
       icon: 'create',

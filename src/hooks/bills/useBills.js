@@ -1,6 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import * as billsApi from '../../api/bills';
 import { OFFLINE_QUERY } from '../../services/offlineCache';
+import { tokenizeText } from '../../utils/searchText';
+import { useArea } from '../catalog/useArea';
 import { usePagedQuery } from '../usePagedQuery';
 
 const meta = { invalidates: ['billReminders'] };
@@ -19,6 +21,25 @@ export function useProviders(city) {
     params: { city, limit: 100 },
     ...OFFLINE_QUERY,
   });
+}
+
+function normalizeName(name) {
+  return tokenizeText(name).join(' ');
+}
+
+/** Returns the listed provider that a reminder names, in any city but preferably the chosen one. */
+export function useReminderProvider({ providerName, utility }) {
+  const { city } = useArea();
+  const { data: providers = [] } = usePagedQuery({
+    queryKey: ['providers'],
+    fetchPage: billsApi.listProviders,
+    params: { q: providerName, limit: 100 },
+  });
+  const matches = providers.filter(
+    (provider) =>
+      provider.utility === utility && normalizeName(provider.name) === normalizeName(providerName),
+  );
+  return matches.find((provider) => provider.city === city) ?? matches[0];
 }
 
 export function useReminders() {
