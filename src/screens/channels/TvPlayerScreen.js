@@ -29,16 +29,18 @@ function TvPlayer({ channel }) {
   const [hasFailed, setHasFailed] = useState(false);
   const openOfficialPage = () => openWebPage(channel.pageUrl);
 
-  if (hasFailed) {
+  if (hasFailed || !channel.streamUrl) {
     return (
       <ScrollContent>
         <EmptyState artwork="error" title={t('failed.title')} message={t('failed.message')}>
           <Button icon="open-outline" label={t('officialPage')} onPress={openOfficialPage} />
-          <Button
-            variant="secondary"
-            label={t('common:retry')}
-            onPress={() => setHasFailed(false)}
-          />
+          {hasFailed && (
+            <Button
+              variant="secondary"
+              label={t('common:retry')}
+              onPress={() => setHasFailed(false)}
+            />
+          )}
         </EmptyState>
       </ScrollContent>
     );
