@@ -29,10 +29,17 @@ function validateEnd(_endDate, values) {
   return endsAt > startsAt || i18n.t('events:editor.endBeforeStart');
 }
 
-function EventFields({ form: { control }, uploads }) {
+function EventFields({ form: { control, getValues, setValue }, uploads }) {
   const { t } = useTranslation('events', { keyPrefix: 'editor' });
   const venueListingId = useWatch({ control, name: 'venueListingId' });
   const periodProps = { control, rules: { deps: 'period.endDate' } };
+
+  function moveEndDate({ target: { value: startDate } }) {
+    if (startDate > getValues('period.endDate')) {
+      setValue('period.endDate', startDate);
+    }
+  }
+
   return (
     <>
       <FormTextField control={control} name="title" label={t('title')} limits={limits.title} />
@@ -45,7 +52,8 @@ function EventFields({ form: { control }, uploads }) {
       />
       <Row align="flex-start">
         <FormDateTimeField
-          {...periodProps}
+          control={control}
+          rules={{ ...periodProps.rules, onChange: moveEndDate }}
           name="period.startDate"
           mode="date"
           label={t('startDate')}

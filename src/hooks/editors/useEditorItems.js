@@ -20,7 +20,6 @@ export function useEditorItem(resource, itemId) {
   return useQuery({
     queryKey: ['editorItem', resource, itemId],
     queryFn: () => editorsApi.getEditorItem(resource, itemId),
-    enabled: Boolean(itemId),
     gcTime: 0,
   });
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EDITORS } from '../../components/editors';
-import { FormScreen, IconButton, QueryView, Screen, SkeletonList } from '../../components/ui';
+import { FormScreen, IconButton, QueryScreen } from '../../components/ui';
 import { useArea } from '../../hooks/catalog/useArea';
 import {
   useDeleteEditorItem,
@@ -74,17 +74,22 @@ function EditorForm({ resource, itemId, item = {} }) {
   );
 }
 
-export function EditorFormScreen({ route }) {
+function ExistingItemForm({ resource, itemId }) {
   const { t } = useTranslation();
-  const { resource, itemId } = route.params;
-  const query = useEditorItem(resource, itemId);
 
-  if (itemId && !query.data) {
-    return (
-      <Screen title={t('edit')}>
-        <QueryView query={query} skeleton={<SkeletonList shape="text" count={3} />} />
-      </Screen>
-    );
-  }
-  return <EditorForm resource={resource} itemId={itemId} item={query.data} />;
+  return (
+    <QueryScreen query={useEditorItem(resource, itemId)} title={t('edit')}>
+      {(item) => <EditorForm resource={resource} itemId={itemId} item={item} />}
+    </QueryScreen>
+  );
+}
+
+export function EditorFormScreen({ route }) {
+  const { resource, itemId } = route.params;
+
+  return itemId ? (
+    <ExistingItemForm resource={resource} itemId={itemId} />
+  ) : (
+    <EditorForm resource={resource} />
+  );
 }
