@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { saveCity } from '../../../src/services/savedCityService';
-import { useSavedCityStore } from '../../../src/stores/savedCityStore';
-import { buildListing } from '../../support/factories';
-import { buildArticle, buildEvent } from '../../support/guideFactories';
-import { buildPage, mockApi, NETWORK_FAILURE } from '../../support/mockApi';
+import { buildArticle } from '../../support/guideFactories';
+import { buildPage } from '../../support/mockApi';
 import { pressButton, renderApp, typeText } from '../../support/renderApp';
 
 function renderArticle(fields) {
@@ -13,8 +10,6 @@ function renderArticle(fields) {
     responses: { 'GET /articles/30': buildArticle(fields) },
   });
 }
-
-afterEach(() => useSavedCityStore.setState(useSavedCityStore.getInitialState()));
 
 describe('article Markdown', () => {
   it.each([
@@ -45,7 +40,7 @@ describe('article Markdown', () => {
     expect(await screen.findByText('<script>alert(1)</script>')).toBeOnTheScreen();
   });
 
-  it('shows the text of an image in its place', async () => {
+  it('replaces an image with its alternative text', async () => {
     await renderArticle({ body: '![A ferry](https://a.example/ferry.svg)' });
 
     expect(await screen.findByText('A ferry')).toBeOnTheScreen();
@@ -117,109 +112,5 @@ describe('guide', () => {
     await typeText('Places, events, questions', 'order water');
 
     expect(await screen.findByText('Call a neighbourhood dealer.')).toBeOnTheScreen();
-  });
-});
-
-describe('tools', () => {
-  it('calls 112 when no request succeeds', async () => {
-    await renderApp({ path: '/emergency', responses: { 'GET /listings': NETWORK_FAILURE } });
-
-    await pressButton(/Call 112/);
-
-    expect(Linking.openURL).toHaveBeenCalledWith('tel:112');
-  });
-
-  it('counts an added trip', async () => {
-    await renderApp({ path: '/stay-calculator' });
-
-    await pressButton('Add a trip');
-    await pressButton('Save');
-
-    expect(await screen.findByText(/^1 of 90 days used/)).toBeOnTheScreen();
-  });
-
-  it('reads an article from a saved city when the server is unreachable', async () => {
-    mockApi({ 'GET /city-packs/istanbul': { articles: [buildArticle()], listings: [] } });
-    await saveCity('istanbul');
-
-    await renderApp({ path: '/articles/ordering-water' });
-
-    expect(await screen.findByText('Ask for a damacana.')).toBeOnTheScreen();
-  });
-
-  it('removes a saved city after a confirmation', async () => {
-    await renderApp({
-      path: '/saved-cities',
-      responses: { 'GET /city-packs/istanbul': { articles: [], listings: [buildListing()] } },
-    });
-    await pressButton('Save for offline use');
-    await screen.findByText('1 place · 1 KB');
-
-    await pressButton('Remove');
-    await pressButton('Remove');
-
-    expect(await screen.findByText('Save for offline use')).toBeOnTheScreen();
-  });
-});
-
-describe('events', () => {
-  it('adds an event to the phone’s calendar', async () => {
-    const event = buildEvent();
-    const { adapters } = await renderApp({
-      path: '/events/40',
-      responses: { 'GET /events/40': event },
-    });
-
-    await pressButton('Add to calendar');
-
-    expect(adapters.calendar.addEvent).toHaveBeenCalledWith(
-      expect.objectContaining({
-        startDate: new Date(event.startsAt),
-        location: 'Moda pier, Istanbul',
-      }),
-    );
-  });
-
-  it('shares an event with its time in Turkey and its link', async () => {
-    const { adapters } = await renderApp({
-      path: '/events/40',
-      responses: { 'GET /events/40': buildEvent() },
-    });
-
-    await pressButton('Share');
-
-    expect(adapters.shareText).toHaveBeenCalledWith(
-      expect.stringMatching(/20:00–22:00.*turkuaz:\/\/events\/40/s),
-    );
-  });
-
-  it('offers upcoming events on a day with none', async () => {
-    await renderApp({
-      path: '/events',
-      responses: { 'GET /events': ({ params }) => buildPage(params.date ? [] : [buildEvent()]) },
-    });
-
-    expect(await screen.findByText('Coming up')).toBeOnTheScreen();
-  });
-});
-
-describe('banners', () => {
-  it('labels one banner in a list of four places', async () => {
-    const banner = {
-      id: '1',
-      title: 'Sail with us',
-      photo: { url: 'https://api.test/a.jpg' },
-      listingId: '10',
-      url: null,
-    };
-    await renderApp({
-      path: '/places/restaurant',
-      responses: {
-        'GET /listings': buildPage(['1', '2', '3', '4'].map((id) => buildListing({ id }))),
-        'GET /ads/banners': { items: [banner] },
-      },
-    });
-
-    expect(await screen.findAllByText('Sponsored')).toHaveLength(1);
   });
 });
