@@ -12,7 +12,7 @@ function selectVisibleComments(connection, viewerId) {
 
 export function listComments(connection, { postId, viewerId }, paging) {
   return fetchPage(
-    selectVisibleComments(connection, viewerId).where({ postId }),
+    selectVisibleComments(connection, viewerId).where({ postId }).whereNull('users.suspendedAt'),
     paging,
     sortNewestFirst('comments'),
   );
@@ -32,4 +32,8 @@ export async function deleteComment(transaction, { id, postId }) {
   if (await transaction('comments').where({ id }).delete()) {
     await transaction('posts').where({ id: postId }).decrement('commentCount', 1);
   }
+}
+
+export function listUserComments(connection, userId) {
+  return connection('comments').where({ userId }).select('id', 'postId', 'text', 'createdAt');
 }

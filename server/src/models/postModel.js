@@ -8,6 +8,7 @@ const IS_LIKED_COLUMN =
 
 // Compiled once: building these subqueries for each request takes measurable time.
 const FEED_AUTHORS_SQL = db('relationships')
+  .joinRaw('STRAIGHT_JOIN users ON users.id = relationships.other_id AND suspended_at IS NULL')
   .select('otherId', db.raw("friendship = 'accepted' AS is_friend"))
   .whereRaw("user_id = :viewerId AND (friendship = 'accepted' OR is_following)")
   .modify(excludeBlockedUsers, db.raw(':viewerId'), 'relationships.otherId')
@@ -40,6 +41,7 @@ function selectVisiblePosts(connection, viewerId) {
         .orWhere('posts.userId', viewerId)
         .orWhereIn('posts.userId', friendIds),
     )
+    .whereNull('users.suspendedAt')
     .modify(excludeBlockedUsers, viewerId, 'posts.userId');
 }
 
@@ -97,4 +99,21 @@ export async function setPostLike(transaction, { postId, userId }, isLiked) {
     .where({ id: postId })
     .increment('likeCount', isLiked ? 1 : -1);
   return true;
+}
+
+export function listUserPosts(connection, userId) {
+  return connection('posts')
+    .where({ userId })
+    .select('text', 'media', 'audience', 'city', 'createdAt');
+}
+
+export function listLikedPostIds(connection, userId) {
+  return connection('postLikes').where({ userId }).pluck('post_id');
+}
+
+/** Removes every like of `userId` with its count. */
+export async function deleteUserLikes(transaction, userId) {
+  const postIds = await listLikedPostIds(transaction, userId);
+  await transaction('postLikes').where({ userId }).delete();
+  await transaction('posts').whereIn('id', postIds).decrement('likeCount', 1);
 }

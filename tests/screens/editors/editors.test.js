@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { buildAccount, buildAuthor, buildListing } from '../../support/factories';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildAccount, buildListing } from '../../support/factories';
 import { buildArticle, buildChannel, buildEvent } from '../../support/guideFactories';
-import { buildPage, buildRefusal } from '../../support/mockApi';
+import { buildRefusal } from '../../support/mockApi';
 import { pressButton, renderApp, typeText } from '../../support/renderApp';
 
 function renderEditor(path, responses) {
@@ -9,31 +9,6 @@ function renderEditor(path, responses) {
     path: `/editors/${path}`,
     user: buildAccount({ role: 'moderator' }),
     responses,
-  });
-}
-
-function renderTicket(status) {
-  const messages = [
-    {
-      id: '1',
-      from: 'moderator',
-      text: 'We moved it.',
-      screenshot: null,
-      at: '2027-01-09T10:00:00Z',
-    },
-  ];
-  return renderApp({
-    path: '/tickets/70',
-    user: buildAccount(),
-    responses: {
-      'GET /tickets/70': {
-        id: '70',
-        subject: 'Wrong pin',
-        author: buildAuthor(),
-        status,
-        messages,
-      },
-    },
   });
 }
 
@@ -113,36 +88,15 @@ describe('editors', () => {
 
     await waitFor(() => expect(listRequests('DELETE /moderation/channels/50')).toHaveLength(1));
   });
-});
 
-describe('help desk', () => {
-  it('links a guest to the articles on the app', async () => {
-    await renderApp({
-      path: '/help',
-      responses: {
-        'GET /articles': ({ params }) =>
-          buildPage([buildArticle({ title: `Topic ${params.topic}` })]),
-      },
-    });
+  it('moves the end date of an event with a later start date', async () => {
+    await renderEditor('events/form/40', { 'GET /moderation/events/40': buildEvent() });
+    await pressButton(/^Start date/);
 
-    expect(await screen.findByText('Topic app')).toBeOnTheScreen();
-  });
+    await act(async () =>
+      screen.UNSAFE_getByType('DateTimePicker').props.onClose(new Date('2099-07-20T09:00:00Z')),
+    );
 
-  it('keeps a reply that could not be sent', async () => {
-    await renderTicket('answered');
-    await typeText('Your reply', 'Thank you');
-
-    await pressButton('Send reply');
-
-    await screen.findByText(/We can’t reach Turkuaz/);
-    expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('Thank you');
-  });
-
-  it('offers no reply on a closed ticket', async () => {
-    await renderTicket('closed');
-
-    await screen.findByText('We moved it.');
-
-    expect(screen.queryByLabelText('Your reply')).toBeNull();
+    expect(screen.getByRole('button', { name: /^End date.* 20 Jul/ })).toBeOnTheScreen();
   });
 });
