@@ -8,13 +8,12 @@ import { LISTING_SUMMARY_COLUMNS } from './listingModel.js';
 import { selectByTerm, selectLeadingItems, selectPrefixMatches, TERM_ORDER } from './termIndex.js';
 
 /** Selects one page of the listings of `term`. `points` moves them up in the merged order. */
-function selectTermPage(connection, { term, points }, { search, ...filters }, { cursor, limit }) {
+function selectTermPage(connection, { term, wordGroups, points }, filters, { cursor, limit }) {
   const tag = filters.subcategory ?? filters.category;
-  const wordGroups = tag ? [...search.wordGroups, [getTag(tag)]] : search.wordGroups;
   const query = selectByTerm(connection, LISTING_TERM_INDEX, {
     term,
     city: filters.city,
-    wordGroups,
+    wordGroups: tag ? [...wordGroups, [getTag(tag)]] : wordGroups,
   })
     .select('itemId', connection.raw('terms.sort_key - ? AS result_key', [points]))
     .modify(applyListingFilters, filters)
@@ -33,21 +32,23 @@ function excludePhrases(query, phrases) {
   }
 }
 
-/** Lists the matches of `filters.search` in the recommended order, with exact names moved up. */
-export async function searchListings(connection, filters, paging) {
-  const { phrases, terms } = filters.search;
+/** Lists the matches of `search` in the recommended order, with exact names moved up. */
+export async function searchListings(connection, { search, ...filters }, paging) {
+  const { phrases, terms, remainingGroups } = search;
   const exactMatches = selectTermPage(
     connection,
-    { term: phrases.map(getPhraseTerm), points: EXACT_NAME_POINTS },
+    { term: phrases.map(getPhraseTerm), wordGroups: [], points: EXACT_NAME_POINTS },
     filters,
     paging,
   );
   // An exact match is also among the other matches, where it must not reappear on a later page.
   const otherMatches = terms.map((term) =>
-    selectTermPage(connection, { term, points: 0 }, filters, paging).modify(
-      excludePhrases,
-      paging.cursor ? phrases : [],
-    ),
+    selectTermPage(
+      connection,
+      { term, wordGroups: remainingGroups, points: 0 },
+      filters,
+      paging,
+    ).modify(excludePhrases, paging.cursor ? phrases : []),
   );
   const rows = await connection
     .select(...LISTING_SUMMARY_COLUMNS, 'resultKey')

@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'lodash-es';
+import { sortBy, uniq, without } from 'lodash-es';
 import { db } from '../db.js';
 import { i18n, LANGUAGES } from '../i18n.js';
 import { findCorrections } from '../models/spellingModel.js';
@@ -11,6 +11,7 @@ import { tokenizeText } from '../utils/searchText.js';
  * @property {string[]} phrases The normalized names that count as an exact match.
  * @property {string[][]} wordGroups For each query word: the word, then its alternatives.
  * @property {string[]} terms The index terms to read for the matches that are not exact.
+ * @property {string[][]} remainingGroups The word groups that an item of `terms` may still miss.
  */
 
 const MAX_WORD_COUNT = 12;
@@ -58,11 +59,12 @@ export function chooseLeadingGroup(wordGroups) {
 }
 
 function createPlan(phrases, wordGroups) {
-  const terms = uniq((chooseLeadingGroup(wordGroups) ?? []).map(getWordTerm)).slice(
-    0,
-    MAX_TERM_COUNT,
-  );
-  return { phrases, wordGroups, terms };
+  const leadingGroup = chooseLeadingGroup(wordGroups) ?? [];
+  const terms = uniq(leadingGroup.map(getWordTerm)).slice(0, MAX_TERM_COUNT);
+  // The term of a long word is only a prefix of it.
+  const areTermsWhole = terms.every((term) => leadingGroup.includes(term));
+  const remainingGroups = areTermsWhole ? without(wordGroups, leadingGroup) : wordGroups;
+  return { phrases, wordGroups, terms, remainingGroups };
 }
 
 /** @returns {SearchPlan} A plan in which each word also matches the categories that it names. */

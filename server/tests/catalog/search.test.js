@@ -32,6 +32,12 @@ describe('listing search', () => {
     expect(await listListingNames({ q })).toHaveLength(2);
   });
 
+  it('compares all of a word that is longer than an index term', async () => {
+    await createNamedListings('Kahramanmaraş Sofrası', 'Kahramanmalı Sofrası');
+
+    expect(await listListingNames({ q: 'kahramanmaras' })).toEqual(['Kahramanmaraş Sofrası']);
+  });
+
   it('matches a two-letter word', async () => {
     await createNamedListings('Su siparişi', 'Su faturası');
 
