@@ -1,3 +1,4 @@
+import { sortBy } from 'lodash-es';
 import { OPEN_TAXI_STATUSES } from '../constants/bookings.js';
 import { insertRow } from '../db.js';
 import { filterByBounds, getBoundsAround } from '../utils/geo.js';
@@ -6,12 +7,21 @@ import { selectListings } from './listingFilters.js';
 import { selectWithListingAndMember } from './listingJoin.js';
 import { selectNearestSummaries } from './listingGeoModel.js';
 
-/** `area` is `{ origin, radiusMeters, rowCount }`. */
-export function listOperatorsWithin(connection, { isOnDuty, ...area }) {
+function selectOperatorsWithin(connection, { isOnDuty, ...area }) {
   const operators = selectListings(connection, 'by_duty', { category: 'taxi' })
     .where({ isOnDuty })
     .modify(filterByBounds, getBoundsAround(area.origin, area.radiusMeters));
   return selectNearestSummaries(connection, operators, area).select('phone');
+}
+
+/** Lists the nearest operators of each of `areas`: `{ isOnDuty, origin, radiusMeters, rowCount }`. */
+export async function listOperatorsWithin(connection, areas) {
+  const queries = areas.map((area) => selectOperatorsWithin(connection, area));
+  const operators = await connection.unionAll(queries, true);
+  return sortBy(operators, [
+    (operator) => Number(operator.distanceMeters),
+    (operator) => Number(operator.id),
+  ]);
 }
 
 /** Selects taxi requests with their operator's listing and their member. */

@@ -1,3 +1,4 @@
+import { partition } from 'lodash-es';
 import { db } from '../db.js';
 import { assertFound, ConflictError, ValidationError } from '../errors.js';
 import { findApprovedListing } from '../models/listingModel.js';
@@ -20,17 +21,16 @@ const PAST_TOLERANCE_MINUTES = 5;
 /** Lists the operators that serve `origin`: those on duty, then the others, each nearest first. */
 export async function listOperators(origin) {
   const area = { origin, radiusMeters: SERVICE_RADIUS_METERS, rowCount: MAX_OPERATOR_COUNT };
-  const onDuty = await taxiModel.listOperatorsWithin(db, { ...area, isOnDuty: true });
+  const operators = await taxiModel.listOperatorsWithin(db, [
+    { ...area, isOnDuty: true },
+    { ...area, isOnDuty: false, radiusMeters: NEARBY_RADIUS_METERS },
+  ]);
+  const [onDuty, nearby] = partition(operators, 'isOnDuty');
   // Distant operators that take no requests are listed only where few are nearby.
-  const nearby = await taxiModel.listOperatorsWithin(db, {
-    ...area,
-    isOnDuty: false,
-    radiusMeters: NEARBY_RADIUS_METERS,
-  });
   const offDuty =
     nearby.length >= MIN_NEARBY_COUNT
       ? nearby
-      : await taxiModel.listOperatorsWithin(db, { ...area, isOnDuty: false });
+      : await taxiModel.listOperatorsWithin(db, [{ ...area, isOnDuty: false }]);
   return [...onDuty, ...offDuty].slice(0, MAX_OPERATOR_COUNT);
 }
 
