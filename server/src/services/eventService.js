@@ -1,4 +1,5 @@
-import { isEqual, pick, range } from 'lodash-es';
+import dayjs from 'dayjs';
+import { isEqual, pick, range, sortBy, uniq } from 'lodash-es';
 import { db } from '../db.js';
 import { assertFound, ValidationError } from '../errors.js';
 import { LANGUAGES, translateText } from '../i18n.js';
@@ -12,7 +13,7 @@ import { assertListingsApproved, replacePhoto } from './editorService.js';
 import { notifyFavoriteChange } from './favoriteService.js';
 import { releaseMedia } from './mediaService.js';
 
-const MAX_DAYS_PER_MONTH = 31;
+const DAY_MS = 24 * 60 * 60 * 1000;
 const DEFAULT_FIELDS = { venueListingId: null, locationName: '', photoId: null };
 
 async function normalizeEvent(transaction, input) {
@@ -86,18 +87,19 @@ export async function deleteEvent(transaction, eventId) {
 /** Returns the dates of `month` (YYYY-MM) on which `city` has an event. */
 export async function listEventDates({ city, month }) {
   const startDate = `${month}-01`;
+  const dayCount = dayjs(startDate).daysInMonth();
   const periods = await eventModel.listEventPeriods(db, {
     city,
     startDate,
-    endDate: addDays(startDate, MAX_DAYS_PER_MONTH),
+    endDate: addDays(startDate, dayCount),
   });
 
-  function hasEvent(date) {
-    const [dayStart, dayEnd] = [date, addDays(date, 1)].map(getTurkeyDayStart);
-    return periods.some(({ startsAt, endsAt }) => startsAt < dayEnd && endsAt > dayStart);
-  }
-
-  return range(MAX_DAYS_PER_MONTH)
-    .map((index) => addDays(startDate, index))
-    .filter((date) => date.startsWith(month) && hasEvent(date));
+  const monthStart = getTurkeyDayStart(startDate);
+  const dayIndexes = periods.flatMap(({ startsAt, endsAt }) =>
+    range(
+      Math.max(Math.floor((startsAt - monthStart) / DAY_MS), 0),
+      Math.min(Math.ceil((endsAt - monthStart) / DAY_MS), dayCount),
+    ),
+  );
+  return sortBy(uniq(dayIndexes)).map((index) => `${month}-${String(index + 1).padStart(2, '0')}`);
 }
