@@ -3,6 +3,14 @@ import { fetchPage, sortNewestFirst } from '../utils/paging.js';
 import { excludeBlockedUsers } from './blockFilter.js';
 import { filterBySearchWords, joinSearchWords } from './textFilter.js';
 import { AUTHOR_COLUMNS } from './userModel.js';
+import { filterByLongestWord, replaceItemWords } from './wordIndex.js';
+
+export const AD_WORD_INDEX = { wordTable: 'adWords', itemTable: 'ads' };
+
+// Every column except those that only SQL conditions read.
+const AD_COLUMNS = `ads.id, ads.user_id, title, description, category, price_kurus, ads.city,
+  photo_ids, contact_method, ads.phone, status, reject_reason, version, submitted_at, published_at,
+  expires_at`;
 
 const LATEST_PUBLISHED_FIRST = [
   { column: 'ads.publishedAt', order: 'desc' },
@@ -16,7 +24,7 @@ const EARLIEST_SUBMITTED_FIRST = [
 function selectAds(connection) {
   return connection('ads')
     .joinRaw('STRAIGHT_JOIN users ON users.id = ads.user_id')
-    .select('ads.*', AUTHOR_COLUMNS);
+    .select(connection.raw(AD_COLUMNS), AUTHOR_COLUMNS);
 }
 
 function filterActiveAds(query) {
@@ -31,11 +39,9 @@ function selectPublicAds(connection, viewerId) {
 }
 
 export function listPublicAds(connection, viewerId, { q, city, category, ...paging }) {
-  const query = selectPublicAds(connection, viewerId).modify(
-    filterBySearchWords,
-    'ads.searchText',
-    q,
-  );
+  const query = selectPublicAds(connection, viewerId)
+    .modify(filterByLongestWord, AD_WORD_INDEX, q)
+    .modify(filterBySearchWords, 'ads.searchText', q);
   if (city) {
     query.where('ads.city', city);
   }
@@ -102,12 +108,11 @@ function convertContentToRow(content) {
   };
 }
 
-export function insertAd(connection, ad) {
-  return insertRow(connection, 'ads', {
-    status: 'pending',
-    submittedAt: new Date(),
-    ...convertContentToRow(ad),
-  });
+export async function insertAd(transaction, ad) {
+  const row = { status: 'pending', submittedAt: new Date(), ...convertContentToRow(ad) };
+  const id = await insertRow(transaction, 'ads', row);
+  await replaceItemWords(transaction, AD_WORD_INDEX, { id, text: row.searchText });
+  return id;
 }
 
 export function updateAd(connection, adId, changes) {
@@ -115,9 +120,11 @@ export function updateAd(connection, adId, changes) {
 }
 
 /** Stores `content` as the next version of `ad`, which then waits for review. */
-export function saveAdVersion(connection, ad, content) {
-  return updateAd(connection, ad.id, {
-    ...convertContentToRow(content),
+export async function saveAdVersion(transaction, ad, content) {
+  const row = convertContentToRow(content);
+  await replaceItemWords(transaction, AD_WORD_INDEX, { id: ad.id, text: row.searchText });
+  await updateAd(transaction, ad.id, {
+    ...row,
     version: ad.version + 1,
     status: 'pending',
     rejectReason: null,

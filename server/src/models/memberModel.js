@@ -1,7 +1,8 @@
 import { fetchPage } from '../utils/paging.js';
 import { tokenizeText } from '../utils/searchText.js';
 import { excludeBlockedUsers } from './blockFilter.js';
-import { AUTHOR_COLUMNS } from './userModel.js';
+import { AUTHOR_COLUMNS, USER_WORD_INDEX } from './userModel.js';
+import { filterByLongestWord } from './wordIndex.js';
 
 const NAME_ORDER = [
   { column: 'users.searchName', order: 'asc' },
@@ -45,7 +46,9 @@ export async function searchMembers(connection, viewerId, { q = '', ...paging })
   if (words.length === 0) {
     return { items: [], nextCursor: null };
   }
-  const query = selectVisibleMembers(connection, viewerId).whereNot('users.id', viewerId);
+  const query = selectVisibleMembers(connection, viewerId)
+    .whereNot('users.id', viewerId)
+    .modify(filterByLongestWord, USER_WORD_INDEX, q);
   for (const word of words) {
     query.whereRaw("CONCAT(' ', users.search_name) LIKE ?", [`% ${word}%`]);
   }

@@ -2,12 +2,15 @@ import { DEFAULT_NOTIFICATION_SETTINGS } from '../constants/notifications.js';
 import { insertRow } from '../db.js';
 import { fetchPage } from '../utils/paging.js';
 import { tokenizeText } from '../utils/searchText.js';
+import { replaceItemWords } from './wordIndex.js';
 
 const MAX_SEARCH_NAME_LENGTH = 200;
 const LATEST_SUSPENSION_FIRST = [
   { column: 'users.suspendedAt', order: 'desc' },
   { column: 'users.id', order: 'desc' },
 ];
+
+export const USER_WORD_INDEX = { wordTable: 'userWords', itemTable: 'users' };
 
 /** The columns that `serializeAuthor` reads, for a query that joins `users`. */
 export const AUTHOR_COLUMNS = {
@@ -22,6 +25,12 @@ function addSearchName(fields) {
   }
   const searchName = tokenizeText(fields.displayName).join(' ').slice(0, MAX_SEARCH_NAME_LENGTH);
   return { ...fields, searchName };
+}
+
+async function indexDisplayName(connection, userId, { displayName }) {
+  if (displayName !== undefined) {
+    await replaceItemWords(connection, USER_WORD_INDEX, { id: userId, text: displayName });
+  }
 }
 
 export function findUser(connection, userId) {
@@ -43,11 +52,13 @@ export async function insertUser(connection, fields) {
     createdAt: new Date(),
     ...addSearchName(fields),
   });
+  await indexDisplayName(connection, userId, fields);
   return findUser(connection, userId);
 }
 
 export async function updateUser(connection, userId, changes) {
   await connection('users').where({ id: userId }).update(addSearchName(changes));
+  await indexDisplayName(connection, userId, changes);
   return findUser(connection, userId);
 }
 
