@@ -32,5 +32,7 @@ export function formatDistance(meters) {
 
 /** Groups the digits of a Turkish number in E.164. Other numbers are returned unchanged. */
 export function formatPhone(phone) {
-  return phone.replace(/^\+90(\d{3})(\d{3})(\d{2})(\d{2})$/, '+90 $1 $2 $3 $4');
+  return phone
+    .replace(/^\+90(\d{3})(\d{3})(\d{2})(\d{2})$/, '+90 $1 $2 $3 $4')
+    .replace(/^\+90444(\d)(\d{3})$/, '444 $1 $2');
 }
