@@ -1,5 +1,8 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
 import { showErrorToast } from './toast';
+
+// The default is a timer, during which a second tap would still find the submit button enabled.
+notifyManager.setScheduler(queueMicrotask);
 
 /**
  * A mutation's `meta` may contain:
