@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -29,6 +30,7 @@ function ListFooter({ query }) {
  * scrolls, refreshes by pulling, and shows the loading, empty, offline and error states.
  */
 export function PagedList({
+  ref,
   query,
   renderItem,
   empty,
@@ -37,9 +39,16 @@ export function PagedList({
   gap = 12,
   ...listProps
 }) {
+  const ownRef = useRef(null);
+  const listRef = ref ?? ownRef;
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
   const cellStyle = { padding: gap / 2 };
+
+  // The results of new filters start at the top.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listRef, query.listKey]);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
@@ -52,6 +61,7 @@ export function PagedList({
   }
   return (
     <FlashList
+      ref={listRef}
       data={query.data}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => <View style={cellStyle}>{renderItem(item, index)}</View>}
