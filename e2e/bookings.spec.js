@@ -51,6 +51,29 @@ test('Acceptance check 4: Booking timeout', async ({ page, openApp }) => {
   await expect(getText(page, 'Booking declined')).toBeVisible();
 });
 
+test('the map of a hotel search shows only the hotels that fit, at their price', async ({
+  page,
+  openApp,
+}) => {
+  const owner = await createUser();
+  const area = { city: 'rize', district: 'Merkez', lat: 41.02 };
+  await createHotel(owner, { ...area, lng: 40.52, offer: { capacity: 3, price: 5000 } });
+  await createHotel(owner, { ...area, lng: 40.523, offer: { capacity: 1, price: 900 } });
+  await openApp('/places/hotel');
+  await getButton(page, /^Change city/).click();
+  await page.getByRole('searchbox').fill('rize');
+  await getButton(page, 'Rize').click();
+  await getButton(page, 'Guests').click();
+  await getButton(page, 'Done').click();
+  await expect(getText(page, 'From ₺900 a night')).toBeHidden();
+
+  await getButton(page, 'Map').click();
+  await expect(getButton(page, /^Hotel · /)).toHaveText(['₺5,000']);
+
+  await getButton(page, 'Remove filter: 2 guests').click();
+  await expect(getButton(page, 'Hotel · ₺900')).toBeVisible();
+});
+
 test('an owner confirms a live request, and its voucher opens offline after a restart', async ({
   page,
   apiUrl,

@@ -22,6 +22,19 @@ export function createRegion({ lat, lng }, span) {
   return { lat, lng, latDelta: span, lngDelta: span };
 }
 
+/** Returns a region around `points` that is `marginFactor` times as large as their bounds. */
+export function fitRegion(points, marginFactor) {
+  function fitRange(values) {
+    const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
+    const span = Math.max((maximum - minimum) * marginFactor, MAP_SPANS.street);
+    return [(minimum + maximum) / 2, span];
+  }
+
+  const [lat, latDelta] = fitRange(points.map((point) => point.lat));
+  const [lng, lngDelta] = fitRange(points.map((point) => point.lng));
+  return { lat, lng, latDelta, lngDelta };
+}
+
 export function getRegionBounds({ lat, lng, latDelta, lngDelta }) {
   return {
     south: Math.max(lat - latDelta / 2, -90),

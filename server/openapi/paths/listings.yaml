@@ -10,29 +10,36 @@
         in: query
         schema: { type: string, maxLength: 60 }
       - $ref: '../parameters.yaml#/Category'
-      - name: subcategory
+      - &subcategory
+        name: subcategory
         in: query
         schema: { $ref: '../schemas/listings.yaml#/Subcategory' }
-      - name: priceLevel
+      - &priceLevel
+        name: priceLevel
         in: query
         schema: { $ref: '../schemas/listings.yaml#/PriceLevel' }
-      - name: openNow
+      - &openNow
+        name: openNow
         in: query
         schema: { type: boolean }
       - name: sort
         in: query
         schema: { type: string, enum: [recommended, nearest, price] }
-      - name: from
+      - &from
+        name: from
         in: query
         description: With to, keeps the listings that have a free offer on every night
         schema: { $ref: '../schemas/bookings.yaml#/BookingDate' }
-      - name: to
+      - &to
+        name: to
         in: query
         schema: { $ref: '../schemas/bookings.yaml#/BookingDate' }
-      - name: guests
+      - &guests
+        name: guests
         in: query
         schema: { type: integer, minimum: 1, maximum: 10 }
-      - name: maxPrice
+      - &maxPrice
+        name: maxPrice
         in: query
         description: Per night or day
         schema: { type: number, minimum: 1, maximum: 10000000 }
@@ -136,6 +143,13 @@
         schema: { $ref: '../schemas/common.yaml#/Longitude' }
       - $ref: '../parameters.yaml#/Category'
       - $ref: '../parameters.yaml#/Query'
+      - *subcategory
+      - *priceLevel
+      - *openNow
+      - *from
+      - *to
+      - *guests
+      - *maxPrice
     responses:
       '200':
         description: OK

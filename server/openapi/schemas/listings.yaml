@@ -229,10 +229,16 @@ MapMarker:
     lng: { $ref: 'common.yaml#/Longitude' }
     listingId: { $ref: 'common.yaml#/Id' }
     category: { $ref: '#/Category' }
+    minPrice:
+      type: number
+      description: In a bookable category, the price of the listing's cheapest matching offer
 
 MapMarkerList:
   type: object
   additionalProperties: false
-  required: [items]
+  required: [items, isPartial]
   properties:
+    isPartial:
+      type: boolean
+      description: The viewport is too large to scan, and the markers hold only its leading matches
     items: { type: array, items: { $ref: '#/MapMarker' } }

@@ -4,6 +4,7 @@ import {
   serializeMapMarker,
 } from '../serializers/listingSerializer.js';
 import * as catalogService from '../services/catalogService.js';
+import { listMapCells } from '../services/mapService.js';
 import { mapPage } from '../utils/paging.js';
 
 export async function listListings(request, response) {
@@ -17,6 +18,6 @@ export async function getListing(request, response) {
 }
 
 export async function listMapMarkers(request, response) {
-  const cells = await catalogService.listMapCells(request.query);
-  response.json({ items: cells.map(serializeMapMarker) });
+  const { cells, isPartial } = await listMapCells(request.query);
+  response.json({ items: cells.map(serializeMapMarker), isPartial });
 }

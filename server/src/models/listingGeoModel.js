@@ -1,15 +1,8 @@
-import { listCitiesNear } from '../utils/areas.js';
-import { buildDistanceSql, filterByBounds, getBoundsAround } from '../utils/geo.js';
+import { buildDistanceSql, getBoundsAround } from '../utils/geo.js';
 import { createPage, decodeNumericCursor } from '../utils/paging.js';
-import { filterByQuadkeys, getCellSize } from '../utils/quadkeys.js';
-import { applyListingFilters, selectListings } from './listingFilters.js';
-import { LISTING_TERM_INDEX } from './listingIndexModel.js';
+import { filterByQuadkeys } from '../utils/quadkeys.js';
+import { selectListings } from './listingFilters.js';
 import { LISTING_SUMMARY_COLUMNS } from './listingModel.js';
-import { filterByWords, selectByTerm } from './termIndex.js';
-
-const MAX_MATCH_COUNT = 100;
-// A viewport with more provinces finds its matches early in the national order.
-const MAX_CITY_COUNT = 20;
 
 // The last radius covers Turkey from any point on Earth.
 const NATIONAL_INDEX = {
@@ -70,37 +63,4 @@ export async function listNearestListings(connection, filters, { cursor, limit }
     }
   }
   return createPage(rows, limit, (row) => [row.distanceMeters, row.id]);
-}
-
-/** Computes from `listings`, a subquery, the same totals that `listStoredCells` reads. */
-function sumByCell(connection, listings, level) {
-  return connection
-    .from(listings.select('listings.id', 'lat', 'lng', 'category', 'quadkey').as('visible'))
-    .count({ listingCount: '*' })
-    .sum({ idSum: 'id', latSum: 'lat', lngSum: 'lng' })
-    .min({ category: 'category' })
-    .groupByRaw('quadkey DIV ?', [getCellSize(level)]);
-}
-
-/** Groups every listing in `bounds` that matches `filters`. */
-export function listLiveCells(connection, { search, ...filters }, { bounds, level }) {
-  const listings = selectListings(connection, NATIONAL_INDEX.name, filters)
-    .modify(filterByQuadkeys, bounds)
-    .modify(filterByBounds, bounds)
-    .modify(filterByWords, search?.wordGroups ?? []);
-  return sumByCell(connection, listings, level);
-}
-
-/** Groups the leading matches of `search` in `bounds`, for a viewport too large to scan. */
-export function listLeadingMatchCells(connection, { search, ...filters }, { bounds, level }) {
-  const cities = listCitiesNear(bounds);
-  const listings = selectByTerm(connection, LISTING_TERM_INDEX, {
-    term: search.terms,
-    city: cities.length <= MAX_CITY_COUNT ? cities : undefined,
-    wordGroups: search.wordGroups,
-  })
-    .modify(applyListingFilters, filters)
-    .modify(filterByBounds, bounds)
-    .limit(MAX_MATCH_COUNT);
-  return sumByCell(connection, listings, level);
 }

@@ -68,12 +68,20 @@ function roundCoordinate(degrees) {
   return Math.round(degrees * 1e6) / 1e6;
 }
 
-export function serializeMapMarker({ listingCount, idSum, latSum, lngSum, category }) {
-  const count = Number(listingCount);
+export function serializeMapMarker(cell) {
+  const count = Number(cell.listingCount);
   const marker = {
     count,
-    lat: roundCoordinate(latSum / count),
-    lng: roundCoordinate(lngSum / count),
+    lat: roundCoordinate(cell.latSum / count),
+    lng: roundCoordinate(cell.lngSum / count),
   };
-  return count === 1 ? { ...marker, listingId: idSum, category } : marker;
+  if (count > 1) {
+    return marker;
+  }
+  return {
+    ...marker,
+    listingId: cell.idSum,
+    category: cell.category,
+    minPrice: convertToLira(cell.matchingPriceKurus) ?? undefined,
+  };
 }

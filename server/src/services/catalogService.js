@@ -1,24 +1,14 @@
 import { db } from '../db.js';
 import { assertFound, InvalidParameterError, NotFoundError } from '../errors.js';
-import {
-  listLeadingMatchCells,
-  listLiveCells,
-  listNearestListings,
-} from '../models/listingGeoModel.js';
+import { listNearestListings } from '../models/listingGeoModel.js';
 import { listCheapestListings, listRecommendedListings } from '../models/listingListModel.js';
 import { findListing } from '../models/listingModel.js';
 import { searchListings } from '../models/listingSearchModel.js';
-import { listStoredCells, MAX_STORED_LEVEL } from '../models/mapCellModel.js';
 import { hasOfferFilters } from '../models/offerFilters.js';
 import { listLowestPrices } from '../models/offerModel.js';
 import { assertSearchDates } from '../utils/bookingDates.js';
 import { mapPage } from '../utils/paging.js';
-import { coverBounds } from '../utils/quadkeys.js';
 import { addSpellingCorrections, planSearch } from './searchPlanService.js';
-
-const MAX_MARKER_COUNT = 100;
-// From this level on, a viewport is at most about 3 km wide, and a search scans its listings.
-const MIN_SCANNED_LEVEL = 16;
 
 /** Adds `matchingPriceKurus` to a page whose query did not select it. */
 async function addMatchingPrices(page, filters) {
@@ -88,21 +78,4 @@ export async function getVisibleListing(listingId, viewer) {
     throw new NotFoundError();
   }
   return listing;
-}
-
-/** Groups the listings of a viewport into at most MAX_MARKER_COUNT grid cells. */
-export function listMapCells({ south, west, north, east, q, category }) {
-  if (south > north || west > east) {
-    throw new InvalidParameterError(south > north ? 'south' : 'west');
-  }
-  const bounds = { south, west, north, east };
-  const { level, cells } = coverBounds(bounds, MAX_MARKER_COUNT);
-  const search = q?.trim() ? planSearch(q) : undefined;
-  if (search && level < MIN_SCANNED_LEVEL) {
-    return listLeadingMatchCells(db, { category, search }, { bounds, level });
-  }
-  if (search || level > MAX_STORED_LEVEL) {
-    return listLiveCells(db, { category, search }, { bounds, level });
-  }
-  return listStoredCells(db, { level, cells, category });
 }

@@ -6,10 +6,13 @@ import { Carousel, InlineQueryView, SkeletonList } from '../ui';
 const MAX_CARD_COUNT = 100;
 const skeleton = <SkeletonList shape="thumbnail" count={1} isPadded={false} />;
 
-function PinCard({ listingId }) {
+/** With stay filters, the marker has the price of the matching offers. */
+function PinCard({ marker: { listingId, minPrice } }) {
   return (
     <InlineQueryView query={useListing(listingId)} skeleton={skeleton}>
-      {(listing) => <ListingCard listing={listing} />}
+      {(listing) => (
+        <ListingCard listing={{ ...listing, minPrice: minPrice ?? listing.minPrice }} />
+      )}
     </InlineQueryView>
   );
 }
@@ -40,7 +43,7 @@ function ClusterCards({ marker: { lat, lng, count }, filters }) {
 /** The card of a pin, or the cards of a cluster whose listings are too close to separate. */
 export function MapSelection({ marker, filters }) {
   return marker.listingId ? (
-    <PinCard listingId={marker.listingId} />
+    <PinCard marker={marker} />
   ) : (
     <ClusterCards marker={marker} filters={filters} />
   );

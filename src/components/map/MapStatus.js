@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Card, InlineQueryView, Notice, Spinner } from '../ui';
 
-/** Tells the user why the map has no pins. */
+/** Tells the user why the map has no pins, or not all of them. */
 export function MapStatus({ query }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation('catalog');
+
   return (
     <InlineQueryView query={query} skeleton={<Spinner />}>
-      {(markers) =>
-        markers.length === 0 && (
+      {({ items, isPartial }) =>
+        (items.length === 0 || isPartial) && (
           <Card>
-            <Notice icon="search" text={t('catalog:map.empty')} />
+            <Notice icon="search" text={t(isPartial ? 'map.partial' : 'map.empty')} />
           </Card>
         )
       }

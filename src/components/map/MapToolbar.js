@@ -6,7 +6,14 @@ import { shadows } from '../../theme';
 import { CityButton } from '../catalog/CityButton';
 import { BackButton, ChipTabs, OfflineBanner, Row, SearchField } from '../ui';
 
-export function MapToolbar({ hasBackButton, search, category, onCategoryChange }) {
+export function MapToolbar({
+  hasBackButton,
+  searchText,
+  onSearchTextChange,
+  category,
+  onCategoryChange,
+  children,
+}) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const categoryOptions = Object.entries(CATEGORIES).map(([value, { icon, color }]) => ({
@@ -23,8 +30,8 @@ export function MapToolbar({ hasBackButton, search, category, onCategoryChange }
         {hasBackButton && <BackButton variant="surface" style={styles.raised} />}
         <SearchField
           placeholder={t('catalog:map.search')}
-          value={search.text}
-          onChangeText={search.setText}
+          value={searchText}
+          onChangeText={onSearchTextChange}
           trailing={!hasBackButton && <CityButton isInHeader={false} />}
           style={[styles.search, styles.raised]}
         />
@@ -34,6 +41,7 @@ export function MapToolbar({ hasBackButton, search, category, onCategoryChange }
         value={category}
         onChange={onCategoryChange}
       />
+      {children}
     </View>
   );
 }

@@ -1,14 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../contexts/DeviceContext';
-import { MAP_SPANS } from '../../utils/geo';
+import { fitRegion } from '../../utils/geo';
 import { MapPin } from './MapPin';
 
 const MARGIN_FACTOR = 2.2;
-
-function fitRange(values) {
-  const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
-  return [(minimum + maximum) / 2, Math.max((maximum - minimum) * MARGIN_FACTOR, MAP_SPANS.street)];
-}
 
 /**
  * A still, decorative map that fits its pins.
@@ -16,8 +11,7 @@ function fitRange(values) {
  */
 export function PointsMap({ points, style }) {
   const { MapView } = useDevice();
-  const [lat, latDelta] = fitRange(points.map((point) => point.lat));
-  const [lng, lngDelta] = fitRange(points.map((point) => point.lng));
+  const region = fitRegion(points, MARGIN_FACTOR);
   const markers = points.map(({ icon, color, ...point }) => ({
     ...point,
     key: icon,
@@ -27,9 +21,9 @@ export function PointsMap({ points, style }) {
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <MapView
-        key={`${lat},${lng}`}
+        key={`${region.lat},${region.lng}`}
         isInteractive={false}
-        initialRegion={{ lat, lng, latDelta, lngDelta }}
+        initialRegion={region}
         markers={markers}
         style={StyleSheet.absoluteFill}
       />

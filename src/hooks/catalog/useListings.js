@@ -32,7 +32,6 @@ export function useMapMarkers(params) {
   return useQuery({
     queryKey: ['listings', 'map', params],
     queryFn: () => listMapMarkers(params),
-    select: (data) => data.items,
     placeholderData: keepPreviousData,
   });
 }

@@ -19,6 +19,7 @@ import { useListingFilters } from '../../hooks/catalog/useListingFilters';
 import { useListings } from '../../hooks/catalog/useListings';
 import { useSearchText } from '../../hooks/useSearchText';
 import { getAreaName } from '../../utils/listingText';
+import { createListMapParams } from '../../utils/mapParams';
 
 export function ListingListScreen({ navigation, route }) {
   const { t } = useTranslation('catalog');
@@ -26,7 +27,8 @@ export function ListingListScreen({ navigation, route }) {
   const area = useArea();
   const { text, setText, q } = useSearchText();
   const { filters, hasFilters, changeFilters, clearFilters } = useListingFilters(category);
-  const query = useListings({ city: area.city, district: area.district, category, q, ...filters });
+  const params = { city: area.city, district: area.district, category, q, ...filters };
+  const query = useListings(params);
   const isHealthAndState = HEALTH_AND_STATE_CATEGORIES.includes(category);
   const isFiltered = Boolean(q) || hasFilters;
 
@@ -86,7 +88,7 @@ export function ListingListScreen({ navigation, route }) {
           variant="selected"
           icon="map"
           label={t('common:tabs.map')}
-          onPress={() => navigation.navigate('ListingMap', { category })}
+          onPress={() => navigation.navigate('ListingMap', createListMapParams(query.data, params))}
         />
       )}
     </Screen>

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { ListingMap } from '../../components/map/ListingMap';
+import { MapFilterChips } from '../../components/map/MapFilterChips';
 import { MapSelection } from '../../components/map/MapSelection';
 import { MapStatus } from '../../components/map/MapStatus';
 import { MapToolbar } from '../../components/map/MapToolbar';
@@ -11,41 +12,38 @@ import { useMapMarkers } from '../../hooks/catalog/useListings';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLocateUser } from '../../hooks/usePosition';
 import { useSearchText } from '../../hooks/useSearchText';
-import { usePreferencesStore } from '../../stores/preferencesStore';
 import { radii, shadows } from '../../theme';
 import { createRegion, getAreaRegion, getRegionBounds, MAP_SPANS } from '../../utils/geo';
+import { pickMapFilters, readMapRegion } from '../../utils/mapParams';
 
 const CLUSTER_ZOOM_FACTOR = 3;
 // Below this width in degrees, a cluster shows its cards instead of zooming further.
 const MIN_CLUSTER_SPAN = 0.003;
 
-/** The Map tab, and the map that a list (`category`) or a listing (`listingId`, `lat`, `lng`) opens. */
+/**
+ * The Map tab, and the map that a list (`createListMapParams`) or a listing (`listingId`, `lat`,
+ * `lng`) opens.
+ */
 export function MapScreen({ route: { name: routeName, params = {} } }) {
   const { t } = useTranslation('catalog');
   const area = useArea();
   const { locateUser, isLocating } = useLocateUser();
-  const search = useSearchText();
+  const search = useSearchText(params.q);
   const mapRef = useRef(null);
+  const [mapArea, setMapArea] = useState(area);
   const [category, setCategory] = useState(params.category);
   const [selection, setSelection] = useState(params.listingId && { listingId: params.listingId });
-  const [region, setRegion] = useState(
-    params.listingId
-      ? createRegion({ lat: Number(params.lat), lng: Number(params.lng) }, MAP_SPANS.street)
-      : getAreaRegion(area),
-  );
-  const filters = { category, q: search.q };
+  const [listFilters, setListFilters] = useState(pickMapFilters(params));
+  const [region, setRegion] = useState(readMapRegion(params) ?? getAreaRegion(area));
+  const filters = { ...listFilters, category, q: search.q };
   const query = useMapMarkers({ ...getRegionBounds(region), ...filters });
 
-  useEffect(
-    () =>
-      usePreferencesStore.subscribe((state, previousState) => {
-        if (state.area !== previousState.area) {
-          setSelection(null);
-          mapRef.current?.showRegion(getAreaRegion(state.area));
-        }
-      }),
-    [],
-  );
+  // A map on a hidden Android tab ignores `showRegion`, so a new area remounts it by its key.
+  if (area !== mapArea) {
+    setMapArea(area);
+    setRegion(getAreaRegion(area));
+    setSelection(null);
+  }
 
   async function showUserPosition() {
     const userPosition = await locateUser();
@@ -55,6 +53,7 @@ export function MapScreen({ route: { name: routeName, params = {} } }) {
   }
 
   function handleMarkerPress(marker) {
+    Keyboard.dismiss();
     if (marker.listingId || region.lngDelta < MIN_CLUSTER_SPAN) {
       setSelection(marker);
     } else {
@@ -67,18 +66,30 @@ export function MapScreen({ route: { name: routeName, params = {} } }) {
     setSelection(null);
   }
 
-  function changeCategory(nextCategory) {
+  function changeListFilters(nextFilters) {
     clearSelection();
+    setListFilters(nextFilters);
+  }
+
+  /** The filters of a list apply only to its category. */
+  function changeCategory(nextCategory) {
+    changeListFilters(nextCategory === category ? listFilters : {});
     setCategory(nextCategory);
+  }
+
+  function changeSearchText(text) {
+    setSelection(null);
+    search.setText(text);
   }
 
   return (
     <Column fill>
       <ScreenStatusBar />
       <ListingMap
+        key={`${mapArea.lat},${mapArea.lng}`}
         ref={mapRef}
         initialRegion={region}
-        markers={query.data}
+        markers={query.data?.items}
         selectedListingId={selection?.listingId}
         onMarkerPress={handleMarkerPress}
         onRegionChange={setRegion}
@@ -86,10 +97,13 @@ export function MapScreen({ route: { name: routeName, params = {} } }) {
       />
       <MapToolbar
         hasBackButton={routeName !== 'Map'}
-        search={search}
+        searchText={search.text}
+        onSearchTextChange={changeSearchText}
         category={category}
         onCategoryChange={changeCategory}
-      />
+      >
+        <MapFilterChips category={category} filters={listFilters} onChange={changeListFilters} />
+      </MapToolbar>
       <Column gap={12} style={[styles.footer, { bottom: useBottomInset() + 16 }]}>
         <Button
           isCompact
