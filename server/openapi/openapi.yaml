@@ -50,6 +50,7 @@ paths:
   /listings/{id}/bookings: { $ref: 'paths/bookings.yaml#/~1listings~1{id}~1bookings' }
   /me/listings: { $ref: 'paths/business.yaml#/~1me~1listings' }
   /me/listings/{id}: { $ref: 'paths/business.yaml#/~1me~1listings~1{id}' }
+  /me/listings/{id}/revision: { $ref: 'paths/business.yaml#/~1me~1listings~1{id}~1revision' }
   /listings/{id}/claims: { $ref: 'paths/business.yaml#/~1listings~1{id}~1claims' }
   /me/claims: { $ref: 'paths/business.yaml#/~1me~1claims' }
   /me/claims/{id}: { $ref: 'paths/business.yaml#/~1me~1claims~1{id}' }

@@ -17,6 +17,11 @@ export function saveOwnedListing({ listingId, input }) {
   return listingId ? client.put(`/listings/${listingId}`, input) : client.post('/listings', input);
 }
 
+/** @returns {Promise<Schemas['OwnedListing']>} */
+export function discardRevision(listingId) {
+  return client.delete(`/me/listings/${listingId}/revision`);
+}
+
 export function updateListingAvailability({ listingId, ...changes }) {
   return client.patch(`/listings/${listingId}`, changes);
 }

@@ -57,9 +57,7 @@ function ShiftFields({ shift, onChange, onRemove }) {
 
 function DayHoursModal({ day, initialShifts, onClose }) {
   const { t } = useTranslation('business');
-  const [shifts, setShifts] = useState(
-    initialShifts.length > 0 ? initialShifts : SHIFTS_BY_MODE.shifts,
-  );
+  const [shifts, setShifts] = useState(initialShifts ?? SHIFTS_BY_MODE.shifts);
   const mode = getMode(shifts);
 
   function replaceShift(changedIndex, replacements) {
@@ -108,7 +106,10 @@ function DayHoursModal({ day, initialShifts, onClose }) {
   );
 }
 
-/** @returns {Promise<{ days: number[], shifts: { open: string, close: string }[] } | undefined>} */
+/**
+ * Without `initialShifts`, it suggests office hours.
+ * @returns {Promise<{ days: number[], shifts: { open: string, close: string }[] } | undefined>}
+ */
 export function editDayHours({ day, initialShifts }) {
   return openModal(DayHoursModal, { day, initialShifts });
 }

@@ -41,6 +41,19 @@
           { application/json: { schema: { $ref: '../schemas/common.yaml#/CreatedResource' } } }
       default: { $ref: '../responses.yaml#/Error' }
 
+/me/listings/{id}/revision:
+  delete:
+    operationId: discardRevision
+    summary: Delete the pending or rejected edit of an own published listing
+    parameters:
+      - $ref: '../parameters.yaml#/Id'
+    responses:
+      '200':
+        description: OK
+        content:
+          { application/json: { schema: { $ref: '../schemas/business.yaml#/OwnedListing' } } }
+      default: { $ref: '../responses.yaml#/Error' }
+
 /me/claims:
   get:
     operationId: listOwnClaims

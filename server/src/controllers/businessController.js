@@ -30,6 +30,11 @@ export async function reviseListing(request, response) {
   response.json(await loadOwnedListing(request.params.id));
 }
 
+export async function discardRevision(request, response) {
+  await businessService.discardRevision(request.params.id);
+  response.json(await loadOwnedListing(request.params.id));
+}
+
 export async function updateListingAvailability(request, response) {
   await businessService.updateListingAvailability({
     ...request.body,

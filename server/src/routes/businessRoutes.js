@@ -8,6 +8,7 @@ const requireListingOwner = requireOwner('listings', 'ownerId');
 export function addBusinessRoutes(router) {
   router.get('/me/listings', business.listOwnedListings);
   router.get('/me/listings/:id', requireListingOwner, business.getOwnedListing);
+  router.delete('/me/listings/:id/revision', requireListingOwner, business.discardRevision);
   router.post('/listings', business.submitListing);
   router.put('/listings/:id', requireListingOwner, business.reviseListing);
   router.patch('/listings/:id', requireListingOwner, business.updateListingAvailability);

@@ -1,4 +1,4 @@
-import { union } from 'lodash-es';
+import { difference, union } from 'lodash-es';
 import { db } from '../db.js';
 import { assertFound, ConflictError, ValidationError } from '../errors.js';
 import { lockListing } from '../models/listingModel.js';
@@ -73,13 +73,28 @@ export function reviseListing({ listingId, input }) {
   });
 }
 
+async function lockPublishedListing(transaction, listingId) {
+  const listing = assertFound(await lockListing(transaction, listingId));
+  if (!isPublished(listing)) {
+    throw new ConflictError('listingNotApproved');
+  }
+  return listing;
+}
+
+/** Deletes the pending or rejected edit of a published listing, with the photos that it added. */
+export function discardRevision(listingId) {
+  return db.transaction(async (transaction) => {
+    const listing = await lockPublishedListing(transaction, listingId);
+    const revision = await revisionModel.findRevision(transaction, { listingId });
+    await revisionModel.deleteRevision(transaction, listingId);
+    await releaseMedia(transaction, difference(revision?.details.photoIds, listing.photoIds));
+  });
+}
+
 /** Hides or shows a published listing, or sets a taxi operator's duty. Neither needs a review. */
 export function updateListingAvailability({ listingId, isHidden, isOnDuty }) {
   return db.transaction(async (transaction) => {
-    const listing = assertFound(await lockListing(transaction, listingId));
-    if (!isPublished(listing)) {
-      throw new ConflictError('listingNotApproved');
-    }
+    const listing = await lockPublishedListing(transaction, listingId);
     const changes = {};
     if (isHidden !== undefined) {
       changes.status = isHidden ? 'hidden' : 'approved';

@@ -208,6 +208,46 @@ describe('an edit of an approved listing', () => {
   });
 });
 
+describe('discarding an edit', () => {
+  function discardRevision(listing, user = owner) {
+    return user.api.delete(`/me/listings/${listing.id}/revision`);
+  }
+
+  it('restores the approved status and details after a rejection', async () => {
+    const listing = await publishListing();
+    await reviseListing(listing, { name: 'Yeni Köz' });
+    await rejectPendingRevision();
+
+    expect((await discardRevision(listing)).body).toMatchObject({
+      status: 'approved',
+      rejectReason: null,
+      details: { name: 'Köz Ocakbaşı' },
+    });
+  });
+
+  it('deletes only the photos that the edit added', async () => {
+    const [oldPhoto, newPhoto] = [await createPhoto(owner), await createPhoto(owner)];
+    const listing = await publishListing({ photoIds: [oldPhoto.id] });
+    await reviseListing(listing, { photoIds: [oldPhoto.id, newPhoto.id] });
+
+    await discardRevision(listing);
+
+    expect(await db('media').pluck('id')).toEqual([oldPhoto.id]);
+  });
+
+  it('is refused for a listing that was never approved', async () => {
+    const { body: listing } = await submitListing();
+
+    expect((await discardRevision(listing)).body.error.code).toBe('listingNotApproved');
+  });
+
+  it('answers another member with 404', async () => {
+    const response = await discardRevision(await publishListing(), await createMember());
+
+    expect(response.status).toBe(404);
+  });
+});
+
 describe('hiding and deleting', () => {
   it('hides a listing and shows it again without a review', async () => {
     const listing = await publishListing();

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookings } from '../../hooks/bookings/useBookings';
 import { IncomingBookingCard } from '../bookings/IncomingBookingCard';
-import { EmptyState, PagedList, Section, SkeletonList } from '../ui';
-import { PeriodChips } from './PeriodChips';
+import { Section } from '../ui';
+import { IncomingRequestList } from './IncomingRequestList';
 
 export function IncomingBookings({ listing }) {
   const { t } = useTranslation('business');
@@ -21,20 +21,11 @@ export function IncomingBookings({ listing }) {
   }
 
   return (
-    <>
-      <PeriodChips value={period} onChange={setPeriod} />
-      <PagedList
-        query={query}
-        skeleton={<SkeletonList shape="text" />}
-        renderItem={renderBooking}
-        empty={
-          <EmptyState
-            artwork="bookings"
-            title={t('requests.emptyTitle')}
-            message={t('requests.emptyMessage')}
-          />
-        }
-      />
-    </>
+    <IncomingRequestList
+      query={query}
+      period={period}
+      onPeriodChange={setPeriod}
+      renderItem={renderBooking}
+    />
   );
 }

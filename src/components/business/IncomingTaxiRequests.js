@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useTaxiRequests } from '../../hooks/taxi/useTaxi';
 import { accents } from '../../theme';
 import { IncomingTaxiCard } from '../taxi/IncomingTaxiCard';
-import { Card, EmptyState, PagedList, SkeletonList } from '../ui';
+import { Card } from '../ui';
 import { AvailabilitySwitch } from './AvailabilitySwitch';
-import { PeriodChips } from './PeriodChips';
+import { IncomingRequestList } from './IncomingRequestList';
 
 export function IncomingTaxiRequests({ listing }) {
   const { t } = useTranslation('business');
@@ -24,18 +24,11 @@ export function IncomingTaxiRequests({ listing }) {
           subtitle={t(listing.isOnDuty ? 'taxi:onDutyHint' : 'taxi:offDutyHint')}
         />
       </Card>
-      <PeriodChips value={period} onChange={setPeriod} />
-      <PagedList
+      <IncomingRequestList
         query={useTaxiRequests({ listingId: listing.id, period })}
-        skeleton={<SkeletonList shape="text" />}
+        period={period}
+        onPeriodChange={setPeriod}
         renderItem={(taxiRequest) => <IncomingTaxiCard taxiRequest={taxiRequest} />}
-        empty={
-          <EmptyState
-            artwork="bookings"
-            title={t('requests.emptyTitle')}
-            message={t('requests.emptyMessage')}
-          />
-        }
       />
     </>
   );

@@ -1,11 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDeleteOwnedListing } from '../../hooks/business/useOwnedListings';
+import { useDeleteOwnedListing, useDiscardRevision } from '../../hooks/business/useOwnedListings';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useDeleteAction } from '../../hooks/useDeleteAction';
 import { accents } from '../../theme';
 import { ListRow, Notice, RowGroup, ScrollContent, WriteButton } from '../ui';
 import { AvailabilitySwitch } from './AvailabilitySwitch';
 import { ListingPreview } from './ListingPreview';
+
+function DiscardRevisionRow({ listingId }) {
+  const { t } = useTranslation('business');
+  const discardRevision = useDiscardRevision();
+  const { icon, label, disabled, onPress } = useConfirmedAction({
+    icon: 'arrow-undo',
+    label: t('discardRevision.label'),
+    title: t('discardRevision.title'),
+    message: t('discardRevision.message'),
+    onConfirm: () => discardRevision.mutate(listingId),
+  });
+
+  return (
+    <ListRow
+      icon={icon}
+      color={accents.coral}
+      title={label}
+      disabled={disabled}
+      onPress={onPress}
+    />
+  );
+}
 
 export function OwnedListingDetails({ listing }) {
   const { t } = useTranslation('business');
@@ -17,6 +40,7 @@ export function OwnedListingDetails({ listing }) {
     onDelete: () => deleteListing.mutate(listingId, { onSuccess: () => navigation.goBack() }),
   });
   const context = isPublished ? 'edit' : undefined;
+  const hasRevision = isPublished && ['pending', 'rejected'].includes(status);
 
   return (
     <ScrollContent>
@@ -36,6 +60,7 @@ export function OwnedListingDetails({ listing }) {
           title={t('edit')}
           onPress={() => navigation.navigate('EditBusiness', { listingId })}
         />
+        {hasRevision && <DiscardRevisionRow listingId={listingId} />}
         {isPublished && (
           <ListRow
             icon="storefront"

@@ -27,6 +27,10 @@ export function useSaveOwnedListing() {
   return useMutation({ mutationFn: businessApi.saveOwnedListing, onSuccess: storeListing, meta });
 }
 
+export function useDiscardRevision() {
+  return useMutation({ mutationFn: businessApi.discardRevision, onSuccess: storeListing, meta });
+}
+
 export function useUpdateListingAvailability() {
   return useMutation({
     mutationFn: businessApi.updateListingAvailability,

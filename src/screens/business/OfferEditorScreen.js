@@ -16,6 +16,7 @@ import { LIMITS } from '../../constants/limits';
 import { useDeleteOffer, useOffers, useSaveOffer } from '../../hooks/business/useOffers';
 import { convertToFormFile, useUploads } from '../../hooks/media/useUploads';
 import { useDeleteAction } from '../../hooks/useDeleteAction';
+import { setFieldErrors } from '../../utils/forms';
 import { parsePrice } from '../../utils/price';
 
 function createFormValues({ name = '', price = '', capacity = 2, quantity = 1, photo } = {}) {
@@ -36,7 +37,8 @@ function isValidQuantity(quantity) {
 function OfferForm({ title, listingId, kind, offer }) {
   const { t } = useTranslation('business');
   const navigation = useNavigation();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: createFormValues(offer) });
+  const form = useForm({ defaultValues: createFormValues(offer) });
+  const { control, handleSubmit, formState } = form;
   const uploads = useUploads();
   const saveOffer = useSaveOffer();
   const deleteOffer = useDeleteOffer();
@@ -56,7 +58,10 @@ function OfferForm({ title, listingId, kind, offer }) {
         quantity: Number(quantity),
         photoId: photoIds[0],
       };
-      saveOffer.mutate({ ...offerKey, input }, closeOnSuccess);
+      saveOffer.mutate(
+        { ...offerKey, input },
+        { ...closeOnSuccess, onError: (error) => setFieldErrors(form, error) },
+      );
     }
   }
 

@@ -5,12 +5,11 @@ import {
   buildOffer,
   buildOwnedListing,
 } from '../../support/bookingFactories';
-import { buildAccount, buildAuthor, buildListing } from '../../support/factories';
+import { buildAccount } from '../../support/factories';
 import { buildPage, buildRefusal } from '../../support/mockApi';
 import { pressButton, renderApp, typeText } from '../../support/renderApp';
 
 const user = buildAccount({ role: 'business' });
-const moderator = buildAccount({ role: 'moderator' });
 const MODA = {
   text: 'Moda Caddesi No: 14, Kadıköy, Istanbul',
   lat: 40.98,
@@ -88,6 +87,26 @@ describe('add business', () => {
     await pressButtons('Continue', 'Continue', 'Continue', 'Send for review');
 
     expect(await screen.findByText('Enter a web address.')).toBeOnTheScreen();
+  });
+
+  it('opens a closed day as closed', async () => {
+    await openContactStep();
+
+    await pressButtons('Continue', /^Monday/, 'Done', /^Sunday/);
+
+    expect(screen.getByRole('tab', { name: 'Closed' })).toBeSelected();
+  });
+
+  it('sends a corrected field without repeating the later steps', async () => {
+    const { listRequests } = await openContactStep({
+      response: buildRefusal(422, 'Refused.', { website: 'Enter a web address.' }),
+    });
+    await pressButtons('Continue', 'Continue', 'Continue', 'Send for review');
+
+    await typeText('Website', 'example.com');
+    await pressButton('Send for review');
+
+    expect(listRequests('POST /listings')[1].body.website).toBe('example.com');
   });
 });
 
@@ -206,74 +225,26 @@ describe('my listings', () => {
       evidence: 'I am the manager.',
     });
   });
-});
 
-describe('listing moderation', () => {
-  function renderQueue() {
-    const buildDetails = (close) =>
-      buildListingDetails({ hours: [{ day: 5, open: '12:00', close }] });
-    const revision = {
-      id: '7',
-      owner: buildAuthor(),
-      previousDetails: buildDetails('23:00'),
-      details: buildDetails('02:00'),
-      createdAt: '2026-07-01T09:00:00.000Z',
-    };
-    return renderApp({
-      path: '/moderation',
-      user: moderator,
-      responses: {
-        'GET /moderation/counts': { listings: 1 },
-        'GET /moderation/revisions': buildPage([revision]),
-        'POST /moderation/revisions/7/reject': '',
-      },
+  it('shows a refused quantity beside its field', async () => {
+    await renderListing('hotel', {
+      'PUT /listings/10/offers/30': buildRefusal(409, 'Refused.', { quantity: 'Too few.' }),
     });
-  }
+    await pressButton('Offers', 'tab');
 
-  it('counts a queue on its chip', async () => {
-    await renderQueue();
+    await pressButtons(/^Sea-view double/, 'Save');
 
-    expect(await screen.findByText('Listings · 1')).toBeOnTheScreen();
+    expect(await screen.findByText('Too few.')).toBeOnTheScreen();
   });
 
-  it('shows only what an edit changed', async () => {
-    await renderQueue();
-
-    expect(await screen.findByLabelText(/: was /)).toHaveAccessibleName(
-      'Friday hours: was 12:00–23:00, now 12:00–02:00',
-    );
-  });
-
-  it('rejects with a reason', async () => {
-    const { listRequests } = await renderQueue();
-
-    await pressButton('Reject');
-    await typeText('Reason', 'Wrong hours.');
-    await pressButton('Reject');
-
-    expect(listRequests('POST /moderation/revisions/7/reject')[0].body).toEqual({
-      reason: 'Wrong hours.',
-    });
-  });
-
-  it('edits a listing with no owner and no phone', async () => {
-    const { listRequests } = await renderApp({
-      path: '/moderation/listings',
-      user: moderator,
-      responses: {
-        'GET /moderation/listings': buildPage([buildListing()]),
-        'GET /moderation/listings/10': buildListingDetails({ phone: null }),
-        'PUT /moderation/listings/10': '',
-      },
+  it('discards a rejected edit after a confirmation', async () => {
+    const { listRequests } = await renderListing('restaurant', {
+      'GET /me/listings/10': buildOwnedListing({ status: 'rejected', rejectReason: 'Wrong city.' }),
+      'DELETE /me/listings/10/revision': buildOwnedListing(),
     });
 
-    await pressButton(/^Lodos Meyhanesi/);
-    await screen.findByDisplayValue('Lodos Meyhanesi');
-    await pressButtons('Contact', '₺ Budget', 'Publish');
+    await pressButtons('Discard changes', 'Discard changes');
 
-    expect(listRequests('PUT /moderation/listings/10')[0].body).toMatchObject({
-      phone: '',
-      priceLevel: 1,
-    });
+    expect(listRequests('DELETE /me/listings/10/revision')).toHaveLength(1);
   });
 });

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { PRICE_LEVELS } from '../../../constants/categories';
 import { LIMITS } from '../../../constants/limits';
 import { formatPriceLevel } from '../../../utils/format';
-import { ChoiceField, FormTextField } from '../../ui';
+import { FormUrlField } from '../../forms/FormUrlField';
 import { PhoneField } from '../../forms/PhoneField';
+import { ChoiceField, FormTextField } from '../../ui';
 
 export function ContactStep({ form: { control, getValues }, hasOwner }) {
   const { t } = useTranslation('business');
@@ -14,15 +15,12 @@ export function ContactStep({ form: { control, getValues }, hasOwner }) {
   return (
     <>
       <PhoneField control={control} limits={{ ...LIMITS.ListingInput.phone, minLength }} />
-      <FormTextField
+      <FormUrlField
         control={control}
         name="website"
         label={t('fields.website')}
         hint={t('form.optional')}
         limits={LIMITS.ListingInput.website}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
       />
       {getValues('category') === 'housing' && (
         <FormTextField

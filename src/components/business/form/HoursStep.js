@@ -10,11 +10,12 @@ export function HoursStep({ form: { control } }) {
   const { t } = useTranslation('business');
   const { field } = useController({ control, name: 'hours' });
   const hours = field.value;
+  const hasHours = hours.length > 0;
 
   async function editDay(editedDay) {
     const result = await editDayHours({
       day: editedDay,
-      initialShifts: hours.filter(({ day }) => day === editedDay),
+      initialShifts: hasHours ? hours.filter(({ day }) => day === editedDay) : undefined,
     });
     if (result) {
       field.onChange([
@@ -32,7 +33,7 @@ export function HoursStep({ form: { control } }) {
           <ListRow
             key={day}
             title={formatWeekday(day)}
-            subtitle={hours.length > 0 ? formatDayHours(hours, day) : t('notSet')}
+            subtitle={hasHours ? formatDayHours(hours, day) : t('notSet')}
             onPress={() => editDay(day)}
           />
         ))}

@@ -30,7 +30,8 @@ const STEPS = [
 
 /**
  * A new listing goes through the steps in order. An edit (`listingId` and `details`) can open any
- * step and save from it. `saveListing` is a mutation that takes `{ listingId, input }`.
+ * step and save from it, as can the correction of a field that the server refused.
+ * `saveListing` is a mutation that takes `{ listingId, input }`.
  */
 export function ListingForm({
   title,
@@ -47,12 +48,16 @@ export function ListingForm({
   const uploads = useUploads();
   const scrollRef = useRef(null);
   const [stepIndex, setStepIndex] = useState(0);
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const step = STEPS[stepIndex];
   const isBusy = uploads.isUploading || saveListing.isPending;
-  const canSave = Boolean(listingId) || stepIndex === STEPS.length - 1;
+  const canSave = Boolean(listingId) || isCorrecting || stepIndex === STEPS.length - 1;
   const hasPreviousStep = !listingId && stepIndex > 0;
 
-  usePreventRemove(hasPreviousStep && !isBusy, () => setStepIndex(stepIndex - 1));
+  usePreventRemove(hasPreviousStep && !isBusy, () => {
+    setStepIndex(stepIndex - 1);
+    setIsCorrecting(false);
+  });
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -64,6 +69,7 @@ export function ListingForm({
     );
     if (invalidIndex >= 0) {
       setStepIndex(invalidIndex);
+      setIsCorrecting(true);
       setFieldErrors(form, error);
     }
   }
