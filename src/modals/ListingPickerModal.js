@@ -9,7 +9,7 @@ import { openModal } from '../stores/modalStore';
 function ListingPickerModal({ onClose }) {
   const { t } = useTranslation('catalog');
   const { text, setText, q } = useSearchText();
-  const { query } = useListingSearch({ q });
+  const { query } = useListingSearch(q);
 
   return (
     <Sheet isTall title={t('listingPicker.title')} onClose={onClose}>

@@ -1,14 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useListingSearch } from '../../hooks/catalog/useListingSearch';
 import { getCityName } from '../../utils/listingText';
 import { ChipTabs, EmptyState } from '../ui';
 import { ListingList } from './ListingList';
 
-export function ListingSearchResults({ q, onOpenResult }) {
+/** `query` and `scope` are the result of `useListingSearch`. */
+export function ListingSearchResults({ q, query, scope, onOpenResult }) {
   const { t } = useTranslation();
-  const [isNationwide, setIsNationwide] = useState(false);
-  const { query, city, showsNationwide, hasNoCityMatch } = useListingSearch({ q, isNationwide });
+  const { city, showsNationwide, hasNoCityMatch, setIsNationwide } = scope;
 
   return (
     <>

@@ -1,13 +1,16 @@
-import { useListings } from '../catalog/useListings';
+import { useListingSearch } from '../catalog/useListingSearch';
 import { useEvents } from '../events/useEvents';
 import { useArticles } from '../guide/useArticles';
 
-/** Searches places, events and articles at once. Nothing is fetched without `q`. */
+/**
+ * Searches places, events and articles at once, and returns the props of each one's result list.
+ * Nothing is fetched without `q`.
+ */
 export function useSearchResults(q) {
   const options = { enabled: Boolean(q) };
   return {
-    places: useListings({ q }, options),
-    events: useEvents({ q }, options),
-    articles: useArticles({ q }, options),
+    places: useListingSearch(q, options),
+    events: { query: useEvents({ q }, options) },
+    articles: { query: useArticles({ q }, options) },
   };
 }

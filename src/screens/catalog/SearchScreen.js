@@ -30,14 +30,14 @@ export function SearchScreen() {
   const { t } = useTranslation('home');
   const { text, setText, q } = useSearchText();
   const addSearch = useRecentSearchStore((state) => state.addSearch);
-  const queries = useSearchResults(q);
+  const results = useSearchResults(q);
   const [chosenSegment, setChosenSegment] = useState(null);
   // Until the user chooses, the first segment with results is shown, so a question finds its article.
   const segment =
-    chosenSegment ?? SEGMENTS.find((name) => mayHaveResults(queries[name])) ?? SEGMENTS[0];
+    chosenSegment ?? SEGMENTS.find((name) => mayHaveResults(results[name].query)) ?? SEGMENTS[0];
   const ResultList = RESULT_LISTS[segment];
 
-  function rememberSearch() {
+  function storeSearch() {
     if (text.trim()) {
       addSearch(text.trim());
     }
@@ -50,14 +50,14 @@ export function SearchScreen() {
         placeholder={t('search')}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={rememberSearch}
+        onSubmitEditing={storeSearch}
       />
       {q && (
         <SegmentedControl
           isInHeader
           options={SEGMENTS.map((value) => ({
             value,
-            label: joinDetails(t(`segments.${value}`), formatResultCount(queries[value])),
+            label: joinDetails(t(`segments.${value}`), formatResultCount(results[value].query)),
           }))}
           value={segment}
           onChange={setChosenSegment}
@@ -69,7 +69,7 @@ export function SearchScreen() {
   return (
     <Screen title={t('common:search')} actions={<CityButton />} headerContent={headerContent}>
       {q ? (
-        <ResultList q={q} query={queries[segment]} onOpenResult={rememberSearch} />
+        <ResultList q={q} {...results[segment]} onOpenResult={storeSearch} />
       ) : (
         <RecentSearches onSelect={setText} />
       )}
