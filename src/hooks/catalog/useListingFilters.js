@@ -11,7 +11,7 @@ export function useListingFilters(category) {
   const { dates, guests } = useBookingSearch();
   const isBookable = BOOKABLE_CATEGORIES.includes(category);
   const filters = isBookable ? { ...chipFilters, ...dates, guests } : chipFilters;
-  const { sort, ...narrowingFilters } = filters;
+  const { sort, lat, lng, ...narrowingFilters } = filters;
 
   function changeFilters(changes) {
     setChipFilters((currentFilters) => ({ ...currentFilters, ...changes }));
