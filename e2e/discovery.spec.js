@@ -55,23 +55,30 @@ test('choosing a district narrows the list', async ({ page, openApp }) => {
   await expect(getText(page, "Hadrian's Gate")).toBeHidden();
 });
 
-test('Home reads its data with at most four API requests', async ({ page, apiUrl, openApp }) => {
-  const paths = [];
-  page.on('request', (request) => {
-    const { origin, pathname } = new URL(request.url());
-    // /health is the connectivity probe, and /dev belongs to the fake push service.
-    if (
-      origin === apiUrl &&
-      request.method() === 'GET' &&
-      !/^\/(health|dev|files)/.test(pathname)
-    ) {
-      paths.push(pathname);
-    }
+for (const [role, expectedPaths] of [
+  ['guest', ['/ads/banners', '/home']],
+  ['member', ['/ads/banners', '/home', '/me', '/me/badges']],
+]) {
+  test(`Home needs at most four API requests for a ${role}`, async ({ page, apiUrl, openApp }) => {
+    // The first launch after a sign-in also registers the push token.
+    await openApp('/', role === 'member' ? await createUser() : undefined);
+    await expect(getText(page, 'Hagia Sophia')).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    // Without the offline cache, the count is that of a cold start.
+    await page.addInitScript(() => localStorage.removeItem('queryCache'));
+    const paths = [];
+    page.on('request', (request) => {
+      const { origin, pathname } = new URL(request.url());
+      // /health is the connectivity probe, and /dev belongs to the fake push service.
+      if (origin === apiUrl && !/^\/(health|dev|files)/.test(pathname)) {
+        paths.push(pathname);
+      }
+    });
+
+    await page.reload();
+    await expect(getText(page, 'Hagia Sophia')).toBeVisible();
+    await page.waitForLoadState('networkidle');
+
+    expect(paths.sort()).toEqual(expectedPaths);
   });
-
-  await openApp('/', await createUser());
-  await expect(getText(page, 'Hagia Sophia')).toBeVisible();
-  await page.waitForLoadState('networkidle');
-
-  expect(paths.sort()).toEqual(['/ads/banners', '/home', '/me', '/me/badges']);
-});
+}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GuideTools } from '../../components/guide/GuideTools';
@@ -17,11 +18,14 @@ export function HomeScreen() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
 
   return (
     <Column fill>
       <ScreenStatusBar isOverImage={!isScrolled} />
       <ScrollView
+        ref={scrollRef}
         refreshControl={useRefreshControl(() => queryClient.refetchQueries({ type: 'active' }))}
         scrollEventThrottle={32}
         onScroll={(event) =>
