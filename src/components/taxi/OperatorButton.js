@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { callPhone } from '../../services/externalApps';
 import { Button, WriteButton } from '../ui';
 
-/** "Request taxi" for an operator on duty. Otherwise "Call", if its phone is known. */
+/** "Request taxi" for an operator on duty. Off duty or offline, "Call" if its phone is known. */
 export function OperatorButton({ operator, isCompact }) {
   const { t } = useTranslation('taxi');
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
 
-  if (operator.isOnDuty) {
+  if (operator.isOnDuty && !(isOffline && operator.phone)) {
     return (
       <WriteButton
         isCompact={isCompact}

@@ -5,7 +5,15 @@ import { useClientKey } from '../../hooks/useClientKey';
 import { formatDistance } from '../../utils/format';
 import { getDistanceMeters } from '../../utils/geo';
 import { ListingRow } from '../catalog/ListingRow';
-import { InlineQueryView, Notice, RowGroup, Section, SkeletonList, WriteButton } from '../ui';
+import {
+  Button,
+  InlineQueryView,
+  Notice,
+  RowGroup,
+  Section,
+  SkeletonList,
+  WriteButton,
+} from '../ui';
 
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -50,13 +58,24 @@ function ResendRow({ taxiRequest: { pickup, dropoff, when, isScheduled }, operat
 /** Sends the trip of an unserved request to another operator with one tap. */
 export function OtherOperators({ taxiRequest }) {
   const { t } = useTranslation('taxi');
+  const navigation = useNavigation();
 
   function renderOperators(operators) {
     const suggestions = operators
       .filter(({ id, isOnDuty }) => isOnDuty && id !== taxiRequest.operatorListingId)
       .slice(0, MAX_SUGGESTION_COUNT);
     if (suggestions.length === 0) {
-      return <Notice tone="neutral" text={t('resend.empty')} />;
+      return (
+        <>
+          <Notice tone="neutral" text={t('resend.empty')} />
+          <Button
+            variant="secondary"
+            icon="call"
+            label={t('resend.showOperators')}
+            onPress={() => navigation.popTo('Taxi', { segment: 'order' })}
+          />
+        </>
+      );
     }
     return (
       <RowGroup>

@@ -9,7 +9,7 @@ function ArrivalEstimate({ instant }) {
   const { t } = useTranslation('taxi');
   const minutes = Math.round(useCountdown(Date.parse(instant)) / 60);
   if (minutes > 60) {
-    return formatDateTime(instant);
+    return t('arrivingAt', { time: formatDateTime(instant) });
   }
   return minutes > 0 ? t('arrivingIn', { count: minutes }) : t('arrivingNow');
 }

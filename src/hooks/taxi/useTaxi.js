@@ -27,7 +27,11 @@ export function useTaxiRequest(requestId) {
 }
 
 export function useCreateTaxiRequest() {
-  return useMutation({ mutationFn: taxiApi.createTaxiRequest, meta });
+  return useMutation({
+    mutationFn: taxiApi.createTaxiRequest,
+    // A refusal can mean that the operator has gone off duty.
+    meta: { invalidates: ['taxi', 'listings'] },
+  });
 }
 
 export function useChangeTaxiStatus() {

@@ -11,9 +11,13 @@ import { TripRoute } from '../../components/taxi/TripRoute';
 import { Card, CoverQueryView, CoverScreen } from '../../components/ui';
 import { useChangeTaxiStatus, useTaxiRequest } from '../../hooks/taxi/useTaxi';
 import { useMember } from '../../stores/sessionStore';
-import { formatTime } from '../../utils/dates';
+import { formatDateTime, formatTime, getTurkeyDate } from '../../utils/dates';
 
 const FAILURE_STATUSES = ['declined', 'cancelled', 'expired'];
+
+function formatStepTime(instant) {
+  return getTurkeyDate(instant) === getTurkeyDate() ? formatTime(instant) : formatDateTime(instant);
+}
 
 function TaxiRequest({ taxiRequest, onRefresh }) {
   const { t } = useTranslation('taxi');
@@ -46,14 +50,14 @@ function TaxiRequest({ taxiRequest, onRefresh }) {
     >
       <TripHeading taxiRequest={taxiRequest} />
       {isOperator && <OperatorActions taxiRequest={taxiRequest} />}
+      <CounterpartCard request={taxiRequest} />
       {!isOperator && failure && closedBy !== 'member' && (
         <OtherOperators taxiRequest={taxiRequest} />
       )}
-      <CounterpartCard request={taxiRequest} />
       <Card>
         <TripRoute taxiRequest={taxiRequest} />
       </Card>
-      <StatusTimeline steps={steps} failure={failure} formatInstant={formatTime} />
+      <StatusTimeline steps={steps} failure={failure} formatInstant={formatStepTime} />
       {!closedAt && (
         <CancelRequestButton
           label={t('cancel')}
