@@ -20,6 +20,7 @@ function BookingDetail({ booking, onRefresh }) {
       {isOwner && booking.status === 'requested' && <BookingDecision bookingId={booking.id} />}
       {!isOwner && <MemberBookingActions booking={booking} />}
       <Card>
+        {isOwner && <Fact label={t('business:yourListing')} value={booking.listing.displayName} />}
         <BookingFacts booking={booking} />
         <Fact label={t('note')} value={booking.note} />
       </Card>

@@ -50,7 +50,11 @@ function Voucher({ booking }) {
           <Fact fill label={t('voucher.amountDue')} value={formatBookingTotal(booking)} />
         </Row>
       </Card>
-      <Notice icon="cloud-offline-outline" text={t('voucher.hint')} />
+      {booking.status === 'confirmed' ? (
+        <Notice icon="cloud-offline-outline" text={t('voucher.hint')} />
+      ) : (
+        <Notice tone="danger" icon="alert-circle-outline" text={t('voucher.invalid')} />
+      )}
     </ScrollContent>
   );
 }

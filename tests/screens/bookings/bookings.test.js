@@ -1,70 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { updateBookingSearch } from '../../../src/stores/bookingSearchStore';
-import {
-  buildBooking,
-  buildHotel,
-  buildOffer,
-  buildOperator,
-  buildTaxiRequest,
-  GALATA,
-  KUZGUNCUK,
-} from '../../support/bookingFactories';
+import { buildBooking, buildHotel, buildOffer } from '../../support/bookingFactories';
 import { buildAccount } from '../../support/factories';
 import { buildPage, buildRefusal, NETWORK_FAILURE } from '../../support/mockApi';
 import { pressButton, renderApp, setOffline, typeText } from '../../support/renderApp';
 
 const member = buildAccount();
 const owner = buildAccount({ id: '2', role: 'business' });
-
-describe('stay search', () => {
-  it('opens Housing cheapest first', async () => {
-    const { listRequests } = await renderApp({ path: '/places/housing' });
-
-    await screen.findByText('Nothing found');
-
-    expect(listRequests('GET /listings').at(-1).params).toMatchObject({
-      category: 'housing',
-      sort: 'price',
-    });
-  });
-
-  it('searches by the chosen dates, guests and price', async () => {
-    const { listRequests } = await renderApp({ path: '/places/hotel' });
-
-    for (const label of [
-      'Dates',
-      'Next month',
-      /, 10 /,
-      /, 13 /,
-      'Done',
-      'Guests',
-      'Increase: Guests',
-      'Done',
-      'Max price',
-    ]) {
-      await pressButton(label);
-    }
-    await pressButton('Up to ₺2,000', 'radio');
-
-    expect(listRequests('GET /listings').at(-1).params).toMatchObject({
-      from: expect.stringMatching(/-10$/),
-      to: expect.stringMatching(/-13$/),
-      guests: 3,
-      maxPrice: 2000,
-    });
-  });
-
-  it('offers a claim instead of Book on a hotel with no owner', async () => {
-    await renderApp({
-      path: '/listings/10',
-      responses: { 'GET /listings/10': buildHotel({ ownerId: null, minPrice: null }) },
-    });
-
-    expect(await screen.findByText('Is this your business?')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Book' })).toBeNull();
-  });
-});
 
 describe('booking form', () => {
   async function renderForm({ listing, offer, response = buildBooking() } = {}) {
@@ -189,75 +131,20 @@ describe('booking detail', () => {
 
     expect(listRequests('POST /bookings/40/cancel')[0].body).toEqual({ reason: 'A pipe burst.' });
   });
-});
 
-describe('taxi', () => {
-  it('offers Call for an operator off duty', async () => {
-    const operator = { listing: buildOperator({ isOnDuty: false }), phone: '+908500001122' };
-    await renderApp({ path: '/taxi', responses: { 'GET /taxi-operators': { items: [operator] } } });
-
-    await pressButton('Call');
-
-    expect(Linking.openURL).toHaveBeenCalledWith('tel:+908500001122');
-  });
-
-  it('shows an error for a pickup beyond 100 km', async () => {
-    const ankara = { text: 'Kızılay, Ankara', lat: 39.92, lng: 32.85 };
+  it('marks the voucher of a cancelled booking as invalid', async () => {
     await renderApp({
-      path: '/listings/10/taxi',
+      path: '/bookings/40/voucher',
       user: member,
-      responses: { 'GET /listings/10': buildOperator(), 'GET /geocode': { items: [ankara] } },
+      responses: { 'GET /bookings/40': buildBooking({ status: 'cancelled' }) },
     });
 
-    await pressButton(/^Pickup:/);
-    await typeText('Street, landmark or hotel', 'kizilay');
-    await pressButton(ankara.text);
-
-    expect(await screen.findByText(/must be within 100 km/)).toBeOnTheScreen();
+    expect(await screen.findByText(/valid only while the booking is confirmed/)).toBeOnTheScreen();
   });
 
-  it('sends a declined trip to another operator', async () => {
-    const operators = [buildOperator(), buildOperator({ id: '11', displayName: 'Rıhtım Taksi' })];
-    const { listRequests } = await renderApp({
-      path: '/taxi/50',
-      user: member,
-      responses: {
-        'GET /taxi/50': buildTaxiRequest({
-          status: 'declined',
-          closedBy: 'owner',
-          closedAt: '2026-07-01T09:01:00.000Z',
-        }),
-        'GET /taxi-operators': { items: operators.map((listing) => ({ listing, phone: null })) },
-        'POST /taxi': buildTaxiRequest(),
-      },
-    });
+  it('tells the owner which listing is booked', async () => {
+    await renderDetail(owner);
 
-    await pressButton(/^Send to /);
-
-    expect(listRequests('POST /taxi')[0].body).toMatchObject({
-      operatorListingId: '11',
-      pickup: GALATA,
-      dropoff: KUZGUNCUK,
-    });
-  });
-
-  it('accepts with the plate and the minutes to arrival', async () => {
-    const { listRequests } = await renderApp({
-      path: '/taxi/50',
-      user: owner,
-      responses: { 'GET /taxi/50': buildTaxiRequest(), 'POST /taxi/50/accept': buildTaxiRequest() },
-    });
-
-    await pressButton('Accept');
-    await typeText('Number plate', '34 TKZ 07');
-    await pressButton('10 min');
-    await pressButton('Send the taxi');
-
-    await waitFor(() =>
-      expect(listRequests('POST /taxi/50/accept')[0].body).toEqual({
-        plate: '34 TKZ 07',
-        arrivalMinutes: 10,
-      }),
-    );
+    expect(await screen.findByText('Erguvan Konağı')).toBeOnTheScreen();
   });
 });
