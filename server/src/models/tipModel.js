@@ -9,6 +9,7 @@ function selectVisibleTips(connection, viewerId) {
     .leftJoin('listings', 'listings.id', 'tips.listingId')
     .select('tips.*', AUTHOR_COLUMNS, 'listings.name', 'listings.nameEn', 'listings.nameRu')
     .where((query) => query.whereNull('tips.listingId').orWhere('listings.status', 'approved'))
+    .whereNull('users.suspendedAt')
     .modify(excludeBlockedUsers, viewerId, 'tips.userId');
 }
 

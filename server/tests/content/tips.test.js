@@ -1,5 +1,6 @@
 import { range } from 'lodash-es';
 import { describe, expect, it } from 'vitest';
+import { db } from '../../src/db.js';
 import { guestApi } from '../support/api.js';
 import { createBlock, createListing } from '../support/factories.js';
 import { createMember } from '../support/members.js';
@@ -50,6 +51,15 @@ describe('tips', () => {
     await createBlock(author, viewer);
 
     expect((await viewer.api.get('/tips')).body.items).toEqual([]);
+  });
+
+  it('hides the tips of a suspended member', async () => {
+    const author = await createMember();
+    await postTip(author);
+
+    await db('users').where({ id: author.id }).update({ suspendedAt: new Date() });
+
+    expect((await guestApi.get('/tips')).body.items).toEqual([]);
   });
 });
 
