@@ -23,6 +23,7 @@ declareScreen('stay-housing', { path: '/places/housing' });
 declareScreen('stay-rental-form', {
   path: async () => `${await getListingPath('Rota Oto Kiralama')}/book`,
   login: 'deniz',
+  hasStates: true,
 });
 declareScreen('bookings', { path: '/bookings', login: 'member', hasStates: true });
 declareScreen('bookings-empty', { path: '/bookings', login: 'sofia' });
@@ -35,6 +36,14 @@ declareScreen('booking-declined', {
   path: () => getBookingPath('member', 'declined'),
   login: 'member',
 });
+declareScreen('booking-requested', {
+  path: () => getBookingPath('member', 'requested'),
+  login: 'member',
+});
+declareScreen('booking-completed', {
+  path: () => getBookingPath('member', 'completed'),
+  login: 'member',
+});
 declareScreen('booking-incoming', {
   path: () => getBookingPath('james', 'requested'),
   login: 'owner',
@@ -42,10 +51,16 @@ declareScreen('booking-incoming', {
 declareScreen('booking-voucher', {
   path: async () => `${await getBookingPath('member', 'confirmed')}/voucher`,
   login: 'member',
+  hasStates: true,
 });
 declareScreen('taxi', { path: '/taxi', login: 'deniz', hasStates: true });
-declareScreen('taxi-history', { path: '/taxi?segment=trips', login: 'member' });
-declareScreen('taxi-accepted', { path: () => getTaxiPath('deniz', 'accepted'), login: 'deniz' });
+declareScreen('taxi-history', { path: '/taxi?segment=trips', login: 'member', hasStates: true });
+declareScreen('taxi-history-guest', { path: '/taxi?segment=trips' });
+declareScreen('taxi-accepted', {
+  path: () => getTaxiPath('deniz', 'accepted'),
+  login: 'deniz',
+  hasStates: true,
+});
 declareScreen('taxi-expired', { path: () => getTaxiPath('member', 'expired'), login: 'member' });
 
 test('hotel search', async ({ page, openApp, captureScreen, t }) => {
@@ -60,6 +75,9 @@ test('hotel search', async ({ page, openApp, captureScreen, t }) => {
   await captureScreen('stay-guests');
   await getButton(page, t('done')).click();
   await captureScreen('stay-hotels');
+  await getButton(page, t('tabs.map')).click();
+  await getButton(page, /₺2.600$/).click();
+  await captureScreen('stay-map');
 });
 
 test('booking form', async ({ page, openApp, captureScreen, t }) => {

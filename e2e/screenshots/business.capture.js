@@ -13,6 +13,7 @@ declareScreen('my-listings-claim', { path: '/my-listings', login: 'omar' });
 declareScreen('my-listing-requests', {
   path: () => getOwnedListingPath('Erguvan Konağı'),
   login: 'owner',
+  hasStates: true,
 });
 declareScreen('my-listing-pending', {
   path: () => getOwnedListingPath('Köz Ocakbaşı'),
@@ -32,7 +33,11 @@ declareScreen('business-claim', {
 });
 declareScreen('moderation-listings', { path: '/moderation', login: 'moderator', hasStates: true });
 declareScreen('moderation-claims', { path: '/moderation?queue=claims', login: 'moderator' });
-declareScreen('moderation-places', { path: '/moderation/listings', login: 'moderator' });
+declareScreen('moderation-places', {
+  path: '/moderation/listings',
+  login: 'moderator',
+  hasStates: true,
+});
 
 test('offers', async ({ page, openApp, captureScreen, t }) => {
   await openApp(

@@ -11,7 +11,13 @@ declareScreen('listing-landmark', { path: () => getListingPath('Ayasofya-i Kebir
 declareScreen('listing-missing', { path: '/listings/999999' });
 declareScreen('listing-driver', {
   path: async () => `${await getListingPath('Erguvan Konağı')}/driver`,
+  hasStates: true,
 });
+declareScreen('listing-tips', {
+  path: async () => `${await getListingPath('Lodos Meyhanesi')}/tips`,
+  hasStates: true,
+});
+declareScreen('listing-own', { path: () => getListingPath('Erguvan Konağı'), login: 'owner' });
 declareScreen('map', { path: '/map', hasStates: true });
 
 test('home sections and sheets', async ({ page, openApp, captureScreen, t }) => {
@@ -51,6 +57,9 @@ test('list filters', async ({ page, openApp, captureScreen, t }) => {
 test('listing sections', async ({ page, openApp, captureScreen, t }) => {
   await openApp(await getListingPath('Lodos Meyhanesi'));
   await expect(getText(page, t('catalog:hours.title'))).toBeVisible();
+  await getButton(page, t('moreOptions')).first().click();
+  await captureScreen('listing-menu');
+  await getButton(page, t('close')).click();
   await scrollDown(page, 680);
   await captureScreen('listing-scrolled');
 });
