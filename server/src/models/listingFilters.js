@@ -1,3 +1,5 @@
+import { filterByBounds } from '../utils/geo.js';
+import { convertToKurus } from '../utils/money.js';
 import { getHourBit, getMinuteOfWeek } from '../utils/openingHours.js';
 import { hasOfferFilters, selectLowestPrice } from './offerFilters.js';
 import { filterByWords } from './termIndex.js';
@@ -26,7 +28,7 @@ function filterBySearch(query, { terms, wordGroups }) {
 /**
  * Knex modifier that keeps the approved listings that match `filters`.
  * @param {object} filters The query parameters of `GET /listings`, with `search` (a SearchPlan)
- *   in place of `q`.
+ *   in place of `q`, and the `bounds` of a map.
  */
 export function applyListingFilters(query, filters) {
   query.where('listings.status', 'approved');
@@ -35,11 +37,19 @@ export function applyListingFilters(query, filters) {
       query.where(`listings.${name}`, filters[name]);
     }
   }
+  // MySQL checks conditions in order, so this cheap one precedes those with a subquery.
+  if (filters.bounds) {
+    filterByBounds(query, filters.bounds);
+  }
   if (filters.openNow) {
     filterOpenNow(query);
   }
   if (filters.isOwnerless) {
     query.whereNull('listings.ownerId');
+  }
+  if (filters.maxPrice) {
+    // Implied by the offer filter, but checked in the index.
+    query.where('listings.minPriceKurus', '<=', convertToKurus(filters.maxPrice));
   }
   if (hasOfferFilters(filters)) {
     query

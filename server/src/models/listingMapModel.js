@@ -1,5 +1,4 @@
 import { listCitiesNear } from '../utils/areas.js';
-import { filterByBounds } from '../utils/geo.js';
 import { filterByQuadkeys, getCellSize } from '../utils/quadkeys.js';
 import { applyListingFilters, selectListings } from './listingFilters.js';
 import { LISTING_TERM_INDEX } from './listingIndexModel.js';
@@ -20,15 +19,14 @@ function sumByCell(connection, listings, level) {
 
 /** Groups every listing in `bounds` that matches `filters`. */
 export function listLiveCells(connection, { search, ...filters }, { bounds, level }) {
-  const listings = selectListings(connection, 'by_quadkey', filters)
+  const listings = selectListings(connection, 'by_quadkey', { ...filters, bounds })
     .modify(filterByQuadkeys, bounds)
-    .modify(filterByBounds, bounds)
     .modify(filterByWords, search?.wordGroups ?? []);
   return sumByCell(connection, listings, level);
 }
 
-function selectSearchMatches(connection, { search, ...filters }, bounds) {
-  const cities = listCitiesNear(bounds);
+function selectSearchMatches(connection, { search, ...filters }) {
+  const cities = listCitiesNear(filters.bounds);
   return selectByTerm(connection, LISTING_TERM_INDEX, {
     term: search.terms,
     city: cities.length <= MAX_CITY_COUNT ? cities : undefined,
@@ -43,8 +41,7 @@ function selectRecommendedMatches(connection, filters) {
 
 /** Groups the first `rowCount` matches in `bounds`, for a viewport too large to scan. */
 export function listLeadingCells(connection, filters, { bounds, level }, rowCount) {
-  const matches = filters.search
-    ? selectSearchMatches(connection, filters, bounds)
-    : selectRecommendedMatches(connection, filters);
-  return sumByCell(connection, matches.modify(filterByBounds, bounds).limit(rowCount), level);
+  const selectMatches = filters.search ? selectSearchMatches : selectRecommendedMatches;
+  const matches = selectMatches(connection, { ...filters, bounds });
+  return sumByCell(connection, matches.limit(rowCount), level);
 }

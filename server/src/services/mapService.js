@@ -4,6 +4,7 @@ import { db } from '../db.js';
 import { InvalidParameterError } from '../errors.js';
 import { listLeadingCells, listLiveCells } from '../models/listingMapModel.js';
 import { listStoredCells, MAX_STORED_LEVEL } from '../models/mapCellModel.js';
+import { hasOfferFilters } from '../models/offerFilters.js';
 import { listLowestPrices } from '../models/offerModel.js';
 import { assertSearchDates } from '../utils/bookingDates.js';
 import { coverBounds } from '../utils/quadkeys.js';
@@ -14,8 +15,10 @@ const MAX_MARKER_COUNT = 100;
 // From this level on, a viewport is at most about 3 km wide, and a search scans its listings.
 const MIN_SCANNED_LEVEL = 16;
 
-// Filters are checked on every listing of a viewport that holds at most this many.
-const MAX_SCANNED_COUNT = 500;
+// Filters are checked on every listing of a viewport that holds at most this many. The limit is
+// lower for the filters on offers, which run subqueries for each listing.
+const MAX_SCANNED_COUNT = 3000;
+const MAX_SCANNED_STAY_COUNT = 500;
 
 // Any larger viewport shows at most this many matches.
 const MAX_LEADING_COUNT = 100;
@@ -45,7 +48,8 @@ async function groupListings(filters, viewport) {
   if (!Object.values(narrowingFilters).some(Boolean)) {
     return { cells: storedCells, isPartial: false };
   }
-  return countListings(storedCells) <= MAX_SCANNED_COUNT
+  const maxScannedCount = hasOfferFilters(filters) ? MAX_SCANNED_STAY_COUNT : MAX_SCANNED_COUNT;
+  return countListings(storedCells) <= maxScannedCount
     ? groupAllMatches(filters, viewport)
     : groupLeadingMatches(filters, viewport);
 }
