@@ -44,6 +44,17 @@ for (const [text, expectedName] of [
   });
 }
 
+test('a changed filter shows its results from the top', async ({ page, openApp }) => {
+  await openApp('/places/entertainment');
+  await getText(page, 'Hagia Sophia').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(getText(page, 'Hagia Sophia')).not.toBeInViewport();
+
+  await getButton(page, 'Mosque').click();
+
+  await expect(getText(page, 'Hagia Sophia')).toBeInViewport();
+});
+
 test('choosing a district narrows the list', async ({ page, openApp }) => {
   await openApp('/places/entertainment');
 

@@ -2,11 +2,13 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { db } from '../../src/db.js';
 import * as bookingData from '../../src/services/accountData/bookingData.js';
 import * as businessData from '../../src/services/accountData/businessData.js';
+import { completeEndedBookings } from '../../src/services/bookingStatusService.js';
 import { listNotifications } from '../support/api.js';
 import {
   createHotel,
   createOffer,
   createTaxiOperator,
+  getFutureDate,
   requestBooking,
   requestTaxi,
 } from '../support/bookingFactories.js';
@@ -73,5 +75,18 @@ describe('account data', () => {
     const { listings } = await businessData.exportUserData(db, owner.id);
 
     expect(listings).toMatchObject([{ offers: [{ name: 'Sea-view double' }] }, { offers: [] }]);
+  });
+
+  it('lets the started stay of a deleted member complete', async () => {
+    await db('bookings').update({
+      status: 'confirmed',
+      startDate: getFutureDate(-3),
+      endDate: getFutureDate(-1),
+    });
+    await db.transaction((transaction) => bookingData.deleteUserData(transaction, member.id));
+
+    await completeEndedBookings();
+
+    expect(await db('bookings')).toMatchObject([{ status: 'completed', userId: null }]);
   });
 });

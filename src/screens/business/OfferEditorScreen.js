@@ -16,7 +16,7 @@ import { LIMITS } from '../../constants/limits';
 import { useDeleteOffer, useOffers, useSaveOffer } from '../../hooks/business/useOffers';
 import { convertToFormFile, useUploads } from '../../hooks/media/useUploads';
 import { useDeleteAction } from '../../hooks/useDeleteAction';
-import { setFieldErrors } from '../../utils/forms';
+import { setFieldErrors, showInvalidFormToast } from '../../utils/forms';
 import { parsePrice } from '../../utils/price';
 
 function createFormValues({ name = '', price = '', capacity = 2, quantity = 1, photo } = {}) {
@@ -71,7 +71,7 @@ function OfferForm({ title, listingId, kind, offer }) {
       submitLabel={t('common:save')}
       isDirty={formState.isDirty}
       isBusy={uploads.isUploading || saveOffer.isPending || deleteOffer.isPending}
-      onSubmit={handleSubmit(submitOffer)}
+      onSubmit={handleSubmit(submitOffer, showInvalidFormToast)}
     >
       <FormTextField
         control={control}

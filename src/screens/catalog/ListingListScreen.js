@@ -14,7 +14,7 @@ import {
 } from '../../components/ui';
 import { BOOKABLE_CATEGORIES } from '../../constants/bookings';
 import { HEALTH_AND_STATE_CATEGORIES } from '../../constants/categories';
-import { useArea } from '../../hooks/catalog/useArea';
+import { changeArea, useArea } from '../../hooks/catalog/useArea';
 import { useListingFilters } from '../../hooks/catalog/useListingFilters';
 import { useListings } from '../../hooks/catalog/useListings';
 import { useSearchText } from '../../hooks/useSearchText';
@@ -68,7 +68,11 @@ export function ListingListScreen({ navigation, route }) {
       title={t('common:nothingFound')}
       message={t(isFiltered ? 'list.emptyFiltered' : 'list.empty', { area: getAreaName(area) })}
     >
-      {isFiltered && <Button label={t('common:clearFilters')} onPress={clearSearchAndFilters} />}
+      {isFiltered ? (
+        <Button label={t('common:clearFilters')} onPress={clearSearchAndFilters} />
+      ) : (
+        <Button variant="secondary" label={t('list.changeArea')} onPress={changeArea} />
+      )}
       <AddBusinessLink />
     </EmptyState>
   );

@@ -11,6 +11,7 @@ import { useListing } from '../../hooks/catalog/useListings';
 import { useCreateTaxiRequest } from '../../hooks/taxi/useTaxi';
 import { useClientKey } from '../../hooks/useClientKey';
 import { findPickupError } from '../../utils/bookingRules';
+import { showInvalidFormToast } from '../../utils/forms';
 
 function TaxiRequestForm({ operator }) {
   const { t } = useTranslation('taxi');
@@ -36,7 +37,7 @@ function TaxiRequestForm({ operator }) {
       submitLabel={t('send')}
       isDirty={formState.isDirty}
       isBusy={createRequest.isPending}
-      onSubmit={handleSubmit(submitRequest)}
+      onSubmit={handleSubmit(submitRequest, showInvalidFormToast)}
     >
       <Card isPadded={false}>
         <TripMap pickup={pickup} dropoff={dropoff} operator={operator} style={styles.map} />

@@ -3,7 +3,14 @@ import { SignInPrompt } from '../../components/account/SignInPrompt';
 import { CityButton } from '../../components/catalog/CityButton';
 import { OperatorList } from '../../components/taxi/OperatorList';
 import { TripCard } from '../../components/taxi/TripCard';
-import { EmptyState, PagedList, Screen, SegmentedControl, SkeletonList } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  PagedList,
+  Screen,
+  SegmentedControl,
+  SkeletonList,
+} from '../../components/ui';
 import { useArea } from '../../hooks/catalog/useArea';
 import { useTaxiRequests } from '../../hooks/taxi/useTaxi';
 import { useSegmentParam } from '../../hooks/useSegmentParam';
@@ -16,7 +23,7 @@ function CurrentTrips() {
   ));
 }
 
-function TripHistory() {
+function TripHistory({ onOrder }) {
   const { t } = useTranslation('taxi');
   return (
     <PagedList
@@ -28,7 +35,9 @@ function TripHistory() {
           artwork="bookings"
           title={t('history.emptyTitle')}
           message={t('history.emptyMessage')}
-        />
+        >
+          <Button label={t('segments.order')} onPress={onOrder} />
+        </EmptyState>
       }
     />
   );
@@ -40,7 +49,7 @@ export function TaxiScreen() {
   const area = useArea();
   const segments = useSegmentParam(['order', 'trips'], (segment) => t(`segments.${segment}`));
   const history = member ? (
-    <TripHistory />
+    <TripHistory onOrder={() => segments.onChange('order')} />
   ) : (
     <SignInPrompt title={t('history.guestTitle')} message={t('history.emptyMessage')} />
   );

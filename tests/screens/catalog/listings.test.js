@@ -67,6 +67,14 @@ describe('listing list', () => {
     await screen.findByRole('button', { name: 'Nearest' });
     expect(screen.getByText('Nothing is listed here in Istanbul yet.')).toBeOnTheScreen();
   });
+
+  it('opens the city picker from an empty list without filters', async () => {
+    await renderList(() => buildPage());
+
+    await pressButton('Choose another city');
+
+    expect(await screen.findByText('Choose a city')).toBeOnTheScreen();
+  });
 });
 
 describe('listing detail', () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildAccount, buildListing } from '../../support/factories';
 import { buildPage, NETWORK_FAILURE } from '../../support/mockApi';
 import { pressButton, renderApp } from '../../support/renderApp';
@@ -42,5 +42,19 @@ describe('favorites', () => {
     });
 
     expect(await screen.findByText('Updated')).toBeOnTheScreen();
+  });
+
+  it('marks a favorite as seen when its listing opens', async () => {
+    const { listRequests } = await renderApp({
+      path: '/listings/10',
+      user: buildAccount(),
+      responses: {
+        'GET /listings/10': buildListing(),
+        'GET /favorites': { items: [{ targetType: 'listing', targetId: '10' }] },
+        'POST /favorites/listing/10/seen': '',
+      },
+    });
+
+    await waitFor(() => expect(listRequests('POST /favorites/listing/10/seen')).toHaveLength(1));
   });
 });

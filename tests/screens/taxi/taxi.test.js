@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildOperator, buildTaxiRequest, GALATA, KUZGUNCUK } from '../../support/bookingFactories';
 import { buildAccount } from '../../support/factories';
-import { buildRefusal } from '../../support/mockApi';
+import { buildPage, buildRefusal } from '../../support/mockApi';
 import { pressButton, renderApp, setOffline, typeText } from '../../support/renderApp';
 
 const member = buildAccount();
@@ -135,5 +135,17 @@ describe('taxi', () => {
     setOffline();
 
     expect(await screen.findByRole('button', { name: 'Call' })).toBeEnabled();
+  });
+
+  it('leads from an empty history to the operators', async () => {
+    await renderApp({
+      path: '/taxi?segment=trips',
+      user: member,
+      responses: { 'GET /taxi': buildPage() },
+    });
+
+    await pressButton('Order a taxi');
+
+    expect(screen.getByRole('tab', { name: 'Order a taxi' })).toBeSelected();
   });
 });

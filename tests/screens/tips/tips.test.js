@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildAccount, buildTip } from '../../support/factories';
+import { buildAccount, buildListing, buildTip } from '../../support/factories';
 import { buildPage } from '../../support/mockApi';
 import { pressButton, renderApp, setOffline, typeText } from '../../support/renderApp';
 
@@ -8,6 +8,14 @@ function renderTips(tip) {
     path: '/community?segment=tips',
     user: buildAccount(),
     responses: { 'GET /tips': buildPage([tip]) },
+  });
+}
+
+function renderListingTipForm(listingFields) {
+  return renderApp({
+    path: '/tips/new?listingId=10',
+    user: buildAccount(),
+    responses: { 'GET /listings/10': buildListing(listingFields), 'POST /tips': buildTip() },
   });
 }
 
@@ -28,6 +36,28 @@ describe('tip form', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('posts the stars with a tip on a listing', async () => {
+    const { listRequests } = await renderListingTipForm({ ownerId: null });
+    await pressButton('4 stars');
+    await typeText('Your tip', 'Come before sunset.');
+
+    await pressButton('Post tip');
+
+    expect(listRequests('POST /tips')[0].body).toEqual({
+      text: 'Come before sunset.',
+      listingId: '10',
+      rating: 4,
+    });
+  });
+
+  it('offers no stars to the owner of the listing', async () => {
+    await renderListingTipForm({ ownerId: '1' });
+
+    await screen.findByText('Lodos Meyhanesi');
+
+    expect(screen.queryByRole('button', { name: '4 stars' })).toBeNull();
   });
 });
 

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUploads } from '../../../hooks/media/useUploads';
-import { setFieldErrors } from '../../../utils/forms';
+import { setFieldErrors, showInvalidFormToast } from '../../../utils/forms';
 import { convertToListingInput, createListingFormValues } from '../../../utils/listingForm';
 import { Carousel, Chip, FormScreen, Text } from '../../ui';
 import { CategoryStep } from './CategoryStep';
@@ -86,7 +86,7 @@ export function ListingForm({
 
   /** `handleSubmit` validates only the mounted fields, which are those of the current step. */
   function createStepOpener(index) {
-    return form.handleSubmit(() => setStepIndex(index));
+    return form.handleSubmit(() => setStepIndex(index), showInvalidFormToast);
   }
 
   const stepChips = (
@@ -112,7 +112,11 @@ export function ListingForm({
       isDirty={form.formState.isDirty && !hasPreviousStep}
       isBusy={isBusy}
       isSubmitDisabled={Boolean(listingId) && !form.formState.isDirty}
-      onSubmit={canSave ? form.handleSubmit(submitListing) : createStepOpener(stepIndex + 1)}
+      onSubmit={
+        canSave
+          ? form.handleSubmit(submitListing, showInvalidFormToast)
+          : createStepOpener(stepIndex + 1)
+      }
     >
       <Text role="heading" variant="heading">
         {t(`steps.${step.key}.title`)}
