@@ -30,10 +30,10 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 10,
     paddingVertical: 5,
     borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
+    borderWidth: 1.5,
+    borderColor: colors.selected,
     backgroundColor: colors.surface,
     boxShadow: shadows.pin,
   },
-  selected: { borderColor: colors.selected, backgroundColor: colors.selected },
+  selected: { backgroundColor: colors.selected },
 }));
