@@ -85,7 +85,7 @@ function BookingForm({ listing, initialOfferId }) {
           />
         )}
       </InlineQueryView>
-      <Row gap={12} align="flex-start">
+      <Row wrap gap={12} align="flex-start">
         <DateTimeField
           mode="date"
           label={t('from', { context })}
@@ -147,5 +147,6 @@ export function NewBookingScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  date: { flex: 1 },
+  // On a narrow phone, the fields stack instead of wrapping their dates.
+  date: { flexGrow: 1, flexBasis: 150 },
 });
