@@ -24,14 +24,14 @@ export function StatusTimeline({ steps, failure, formatInstant }) {
       {visibleSteps.map((step) => (
         <Row key={step.label} accessible gap={10}>
           <Icon size={24} {...getMarker(step)} />
-          <Text color={step.instant ? 'text' : 'textMuted'} style={styles.label}>
-            {step.label}
-          </Text>
-          {step.instant && (
-            <Text variant="caption" color="textMuted">
-              {formatInstant(step.instant)}
-            </Text>
-          )}
+          <Row wrap gap={2} justify="space-between" style={styles.text}>
+            <Text color={step.instant ? 'text' : 'textMuted'}>{step.label}</Text>
+            {step.instant && (
+              <Text variant="caption" color="textMuted">
+                {formatInstant(step.instant)}
+              </Text>
+            )}
+          </Row>
         </Row>
       ))}
     </Column>
@@ -39,5 +39,5 @@ export function StatusTimeline({ steps, failure, formatInstant }) {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  text: { flex: 1 },
 });
