@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUploads } from '../../../hooks/media/useUploads';
-import { setFieldErrors } from '../../../utils/forms';
+import { setFieldErrors, showInvalidFormToast } from '../../../utils/forms';
 import { convertToListingInput, createListingFormValues } from '../../../utils/listingForm';
 import { Carousel, Chip, FormScreen, Text } from '../../ui';
 import { CategoryStep } from './CategoryStep';
@@ -30,7 +30,8 @@ const STEPS = [
 
 /**
  * A new listing goes through the steps in order. An edit (`listingId` and `details`) can open any
- * step and save from it. `saveListing` is a mutation that takes `{ listingId, input }`.
+ * step and save from it, as can the correction of a field that the server refused.
+ * `saveListing` is a mutation that takes `{ listingId, input }`.
  */
 export function ListingForm({
   title,
@@ -47,12 +48,16 @@ export function ListingForm({
   const uploads = useUploads();
   const scrollRef = useRef(null);
   const [stepIndex, setStepIndex] = useState(0);
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const step = STEPS[stepIndex];
   const isBusy = uploads.isUploading || saveListing.isPending;
-  const canSave = Boolean(listingId) || stepIndex === STEPS.length - 1;
+  const canSave = Boolean(listingId) || isCorrecting || stepIndex === STEPS.length - 1;
   const hasPreviousStep = !listingId && stepIndex > 0;
 
-  usePreventRemove(hasPreviousStep && !isBusy, () => setStepIndex(stepIndex - 1));
+  usePreventRemove(hasPreviousStep && !isBusy, () => {
+    setStepIndex(stepIndex - 1);
+    setIsCorrecting(false);
+  });
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -64,6 +69,7 @@ export function ListingForm({
     );
     if (invalidIndex >= 0) {
       setStepIndex(invalidIndex);
+      setIsCorrecting(true);
       setFieldErrors(form, error);
     }
   }
@@ -80,7 +86,7 @@ export function ListingForm({
 
   /** `handleSubmit` validates only the mounted fields, which are those of the current step. */
   function createStepOpener(index) {
-    return form.handleSubmit(() => setStepIndex(index));
+    return form.handleSubmit(() => setStepIndex(index), showInvalidFormToast);
   }
 
   const stepChips = (
@@ -106,7 +112,11 @@ export function ListingForm({
       isDirty={form.formState.isDirty && !hasPreviousStep}
       isBusy={isBusy}
       isSubmitDisabled={Boolean(listingId) && !form.formState.isDirty}
-      onSubmit={canSave ? form.handleSubmit(submitListing) : createStepOpener(stepIndex + 1)}
+      onSubmit={
+        canSave
+          ? form.handleSubmit(submitListing, showInvalidFormToast)
+          : createStepOpener(stepIndex + 1)
+      }
     >
       <Text role="heading" variant="heading">
         {t(`steps.${step.key}.title`)}
