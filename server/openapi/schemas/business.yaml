@@ -134,11 +134,24 @@ ClaimInput:
   properties:
     phone: { type: string, minLength: 1, maxLength: 30 }
     evidence: { type: string, minLength: 10, maxLength: 500 }
+    permitNumber: { type: string, maxLength: 40, description: 'Required for housing' }
 
 Claim:
   type: object
   additionalProperties: false
-  required: [id, listing, listingPhone, claimant, phone, evidence, status, rejectReason, createdAt]
+  required:
+    [
+      id,
+      listing,
+      listingPhone,
+      claimant,
+      phone,
+      evidence,
+      permitNumber,
+      status,
+      rejectReason,
+      createdAt,
+    ]
   properties:
     id: { $ref: 'common.yaml#/Id' }
     listing: { $ref: 'listings.yaml#/ListingSummary' }
@@ -146,6 +159,7 @@ Claim:
     claimant: { $ref: 'accounts.yaml#/Author' }
     phone: { type: string }
     evidence: { type: string }
+    permitNumber: { type: string, nullable: true }
     status: { type: string, enum: [pending, rejected] }
     rejectReason: { type: string, nullable: true }
     createdAt: { type: string, format: date-time }

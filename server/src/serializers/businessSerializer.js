@@ -51,6 +51,7 @@ export function serializeClaim(row, language) {
     claimant: serializeAuthor(row),
     phone: row.phone,
     evidence: row.evidence,
+    permitNumber: row.permitNumber,
     status: row.status,
     rejectReason: row.rejectReason,
     createdAt: row.createdAt,

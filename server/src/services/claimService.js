@@ -1,5 +1,5 @@
 import { db } from '../db.js';
-import { ConflictError } from '../errors.js';
+import { ConflictError, ValidationError } from '../errors.js';
 import * as claimModel from '../models/claimModel.js';
 import { lockListing } from '../models/listingModel.js';
 import { logModerationAction } from '../models/moderationLogModel.js';
@@ -10,12 +10,20 @@ import { updateListing } from './listingService.js';
 import { refreshListingRating } from './tipService.js';
 
 /** Claims a listing with no owner, and returns the claim's id. It replaces the user's earlier claim. */
-export function createClaim({ userId, listingId, phone, evidence }) {
+export function createClaim({ userId, listingId, phone, evidence, permitNumber }) {
   const claim = { userId, listingId, evidence, phone: normalizePhoneNumber(phone) };
   return db.transaction(async (transaction) => {
-    assertOwnerless(await lockListing(transaction, listingId));
+    const listing = await lockListing(transaction, listingId);
+    assertOwnerless(listing);
+    const isHousing = listing.category === 'housing';
+    if (isHousing && !permitNumber) {
+      throw new ValidationError('permitRequired', { field: 'permitNumber' });
+    }
     await claimModel.deleteClaims(transaction, { userId, listingId });
-    return claimModel.insertClaim(transaction, claim);
+    return claimModel.insertClaim(transaction, {
+      ...claim,
+      permitNumber: isHousing ? permitNumber : null,
+    });
   });
 }
 
@@ -43,6 +51,7 @@ export function approveClaim({ claimId, moderatorId }) {
     await updateListing(transaction, listing.id, {
       ownerId: claim.userId,
       phone: listing.phone ?? claim.phone,
+      permitNumber: claim.permitNumber ?? listing.permitNumber,
       editedAt: new Date(),
     });
     // The new owner's own rating no longer counts.

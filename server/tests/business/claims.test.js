@@ -15,10 +15,10 @@ beforeEach(async () => {
   ];
 });
 
-function postClaim(claimant, listingId = listing.id) {
+function postClaim(claimant, listingId = listing.id, fields = {}) {
   return claimant.api
     .post(`/listings/${listingId}/claims`)
-    .send({ phone: '0532 000 11 22', evidence: 'I am the manager. Tax number 123.' });
+    .send({ phone: '0532 000 11 22', evidence: 'I am the manager. Tax number 123.', ...fields });
 }
 
 function approveClaim(claim) {
@@ -93,5 +93,22 @@ describe('claims', () => {
     const ownedListing = await createListing({ ownerId: moderator.id });
 
     expect((await postClaim(member, ownedListing.id)).body.error.code).toBe('listingHasOwner');
+  });
+});
+
+describe('a claim on housing', () => {
+  it('is refused without a permit number', async () => {
+    const housing = await createListing({ category: 'housing' });
+
+    expect((await postClaim(member, housing.id)).body.error.code).toBe('permitRequired');
+  });
+
+  it('publishes its permit number on approval', async () => {
+    const housing = await createListing({ category: 'housing' });
+    const { body: claim } = await postClaim(member, housing.id, { permitNumber: '34-1234' });
+
+    await approveClaim(claim);
+
+    expect((await member.api.get(`/listings/${housing.id}`)).body.permitNumber).toBe('34-1234');
   });
 });

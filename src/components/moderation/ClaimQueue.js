@@ -39,6 +39,7 @@ function ClaimCard({ claim }) {
       <InsetBox>
         <PhoneFact label={t('claimantPhone')} phone={claim.phone} />
         {claim.listingPhone && <PhoneFact label={t('listedPhone')} phone={claim.listingPhone} />}
+        <Fact label={t('business:fields.permitNumber')} value={claim.permitNumber} />
       </InsetBox>
     </ReviewCard>
   );

@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PermitField } from '../../components/business/PermitField';
 import { PhoneField } from '../../components/forms/PhoneField';
 import { ListingRow } from '../../components/catalog/ListingRow';
 import { Card, FormScreen, FormTextField, Notice } from '../../components/ui';
@@ -17,7 +18,7 @@ export function ClaimListingScreen({ navigation, route }) {
   const { data: listing } = useListing(listingId);
   const createClaim = useCreateClaim();
   const form = useForm({
-    defaultValues: { phone: formatPhone(useMember().phone ?? ''), evidence: '' },
+    defaultValues: { phone: formatPhone(useMember().phone ?? ''), evidence: '', permitNumber: '' },
   });
 
   function handleSuccess() {
@@ -50,6 +51,7 @@ export function ClaimListingScreen({ navigation, route }) {
         hint={t('claim.phoneHint')}
         limits={LIMITS.ClaimInput.phone}
       />
+      {listing?.category === 'housing' && <PermitField control={form.control} isRequired />}
       <FormTextField
         control={form.control}
         name="evidence"

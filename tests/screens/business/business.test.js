@@ -5,7 +5,7 @@ import {
   buildOffer,
   buildOwnedListing,
 } from '../../support/bookingFactories';
-import { buildAccount } from '../../support/factories';
+import { buildAccount, buildListing } from '../../support/factories';
 import { buildPage, buildRefusal } from '../../support/mockApi';
 import { pressButton, renderApp, typeText } from '../../support/renderApp';
 
@@ -223,7 +223,18 @@ describe('my listings', () => {
     expect(listRequests('POST /listings/10/claims')[0].body).toEqual({
       phone: '444 0 000',
       evidence: 'I am the manager.',
+      permitNumber: '',
     });
+  });
+
+  it('asks for the permit number in a claim on housing', async () => {
+    await renderApp({
+      path: '/listings/10/claim',
+      user,
+      responses: { 'GET /listings/10': buildListing({ category: 'housing' }) },
+    });
+
+    expect(await screen.findByLabelText('Rental permit number')).toBeOnTheScreen();
   });
 
   it('shows a refused quantity beside its field', async () => {

@@ -5,7 +5,8 @@ import { LIMITS } from '../../../constants/limits';
 import { formatPriceLevel } from '../../../utils/format';
 import { FormUrlField } from '../../forms/FormUrlField';
 import { PhoneField } from '../../forms/PhoneField';
-import { ChoiceField, FormTextField } from '../../ui';
+import { ChoiceField } from '../../ui';
+import { PermitField } from '../PermitField';
 
 export function ContactStep({ form: { control, getValues }, hasOwner }) {
   const { t } = useTranslation('business');
@@ -23,14 +24,7 @@ export function ContactStep({ form: { control, getValues }, hasOwner }) {
         limits={LIMITS.ListingInput.website}
       />
       {getValues('category') === 'housing' && (
-        <FormTextField
-          control={control}
-          name="permitNumber"
-          label={t('fields.permitNumber')}
-          hint={t('form.permitHint')}
-          limits={{ ...LIMITS.ListingInput.permitNumber, minLength }}
-          autoCorrect={false}
-        />
+        <PermitField control={control} isRequired={hasOwner} />
       )}
       <ChoiceField
         label={t('fields.priceLevel')}
