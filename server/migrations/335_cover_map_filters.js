@@ -1,27 +1,29 @@
 const CATEGORY_ORDER_COLUMNS = ['status', 'category', 'sort_key'];
 
-// The trailing columns let MySQL find the leading matches of a viewport without reading the rows.
-const MAP_COLUMNS = [
-  'id',
+// With these trailing columns, MySQL filters the listings of a viewport without reading the rows.
+const FILTER_COLUMNS = [
   'lat',
   'lng',
-  'quadkey',
   'open_hour_mask',
   'price_level',
   'min_price_kurus',
   'subcategory',
 ];
 
-function replaceCategoryIndex(knex, columns) {
-  return knex.raw('ALTER TABLE listings DROP INDEX by_category, ADD INDEX by_category (??)', [
-    columns,
-  ]);
-}
-
 export async function up(knex) {
-  await replaceCategoryIndex(knex, [...CATEGORY_ORDER_COLUMNS, ...MAP_COLUMNS]);
+  await knex.raw(
+    `ALTER TABLE listings DROP INDEX by_category, ADD INDEX by_category (??),
+      ADD INDEX by_category_quadkey (??)`,
+    [
+      [...CATEGORY_ORDER_COLUMNS, 'id', 'quadkey', ...FILTER_COLUMNS],
+      ['status', 'category', 'quadkey', ...FILTER_COLUMNS],
+    ],
+  );
 }
 
 export async function down(knex) {
-  await replaceCategoryIndex(knex, CATEGORY_ORDER_COLUMNS);
+  await knex.raw(
+    'ALTER TABLE listings DROP INDEX by_category_quadkey, DROP INDEX by_category, ADD INDEX by_category (??)',
+    [CATEGORY_ORDER_COLUMNS],
+  );
 }

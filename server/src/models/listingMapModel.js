@@ -19,7 +19,8 @@ function sumByCell(connection, listings, level) {
 
 /** Groups every listing in `bounds` that matches `filters`. */
 export function listLiveCells(connection, { search, ...filters }, { bounds, level }) {
-  const listings = selectListings(connection, 'by_quadkey', { ...filters, bounds })
+  const indexName = filters.category ? 'by_category_quadkey' : 'by_quadkey';
+  const listings = selectListings(connection, indexName, { ...filters, bounds })
     .modify(filterByQuadkeys, bounds)
     .modify(filterByWords, search?.wordGroups ?? []);
   return sumByCell(connection, listings, level);

@@ -17,11 +17,11 @@ const MIN_SCANNED_LEVEL = 16;
 
 // Filters are checked on every listing of a viewport that holds at most this many. The limit is
 // lower for the filters on offers, which run subqueries for each listing.
-const MAX_SCANNED_COUNT = 3000;
-const MAX_SCANNED_STAY_COUNT = 500;
+const MAX_SCANNED_COUNT = 2000;
+const MAX_SCANNED_STAY_COUNT = 150;
 
 // Any larger viewport shows at most this many matches.
-const MAX_LEADING_COUNT = 100;
+const MAX_LEADING_COUNT = 50;
 
 function countListings(cells) {
   return sumBy(cells, ({ listingCount }) => Number(listingCount));
