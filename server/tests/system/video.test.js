@@ -8,11 +8,13 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { config } from '../../src/config.js';
 import { storeVideo } from '../../src/services/videoService.js';
 import { getMediaFileNames, getMediaPath } from '../../src/utils/mediaFiles.js';
-import { guestApi } from '../support/api.js';
+import { createClient, guestApi } from '../support/api.js';
 import { buildImage, createPhoto } from '../support/factories.js';
 import { downloadFile, listStoredFiles, uploadFile } from '../support/media.js';
 import { createMember } from '../support/members.js';
+import { startReleaseServer } from '../support/processes.js';
 
+const MAX_OUTPUT_BYTES = 50 * 1024 * 1024;
 const LOCATION_OPTIONS = ['-metadata', 'location=+41.0082+028.9784/'];
 
 const runProgram = promisify(execFile);
@@ -40,6 +42,19 @@ function generateVideo({
     ],
     fileName,
   );
+}
+
+/** The bit rate cap keeps real output below the limit, so this wrapper pads it to `byteCount`. */
+async function writePaddingFfmpeg(byteCount) {
+  const scriptPath = path.join(fixtureDirectory, 'padding-ffmpeg');
+  const lines = [
+    '#!/bin/sh',
+    `"${config.ffmpegPath}" "$@" || exit`,
+    'for outputPath; do :; done',
+    `case "$outputPath" in *.mp4) truncate -s ${byteCount} "$outputPath" ;; esac`,
+  ];
+  await fs.writeFile(scriptPath, lines.join('\n'), { mode: 0o755 });
+  return scriptPath;
 }
 
 async function uploadVideo(filePath, member) {
@@ -144,6 +159,31 @@ describe('video upload', () => {
     const response = await uploadFile(await createMember(), await createContent(), 'clip.mp4');
 
     expect(response.body.error.code).toBe('unreadableVideo');
+  });
+
+  it('compresses 60 s of noise from above 50 MB to below it', async () => {
+    const filePath = await generateVideo({
+      seconds: 60,
+      size: '480x360',
+      options: ['-vf', 'noise=alls=100:allf=t', '-preset', 'ultrafast', '-qp', '10'],
+    });
+    expect((await fs.stat(filePath)).size).toBeGreaterThan(MAX_OUTPUT_BYTES);
+
+    const { body: media } = await uploadVideo(filePath);
+
+    expect(Number((await probeMedia(media)).format.size)).toBeLessThan(MAX_OUTPUT_BYTES);
+  }, 180_000);
+
+  it('refuses a video that is above 50 MB after compression', async () => {
+    const server = await startReleaseServer({
+      FFMPEG_PATH: await writePaddingFfmpeg(MAX_OUTPUT_BYTES + 1),
+    });
+    const api = createClient((await createMember()).token, server.url);
+
+    const response = await uploadVideo(await generateVideo(), { api });
+
+    expect(response.body.error.message).toBe('The file is larger than 50 MB.');
+    expect(listStoredFiles()).toEqual([]);
   });
 
   it('refuses an upload while two conversions run and eight wait', async () => {
