@@ -69,7 +69,7 @@ export function PostMediaField({ control, name, uploads }) {
       <PhotoField
         control={control}
         name={name}
-        label={t('feed:photos')}
+        label={t('photos')}
         maxCount={LIMITS.PostInput.mediaIds.maxItems}
         uploads={uploads}
       />

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useArea } from '../../hooks/catalog/useArea';
 import { useGalleryPhotos } from '../../hooks/gallery/useGallery';
 import { useMember } from '../../stores/sessionStore';
@@ -15,10 +15,10 @@ import {
   Picture,
   Row,
   Skeleton,
+  StatusBadge,
   Touchable,
   WriteButton,
 } from '../ui';
-import { PhotoStatusBadge } from './PhotoStatusBadge';
 
 const SKELETON_TILE_COUNT = 8;
 
@@ -42,14 +42,19 @@ function GridSkeleton() {
 
 function PhotoTile({ photo, onPress }) {
   const { t } = useTranslation('gallery');
+  const isPublic = photo.status === 'approved';
   const label = joinDetails(
     photo.caption || t('photoBy', { name: photo.author.displayName }),
-    photo.status !== 'approved' && t(`statuses.${photo.status}`),
+    !isPublic && t(`statuses.${photo.status}`),
   );
   return (
     <Touchable aria-label={label} onPress={onPress}>
       <Picture source={photo.thumbUrl} style={styles.thumbnail} />
-      <PhotoStatusBadge status={photo.status} style={styles.status} />
+      {!isPublic && (
+        <View style={styles.status}>
+          <StatusBadge namespace="gallery" status={photo.status} />
+        </View>
+      )}
     </Touchable>
   );
 }

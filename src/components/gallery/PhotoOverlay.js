@@ -14,8 +14,8 @@ import { formatTimeAgo } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { getCityName } from '../../utils/listingText';
 import { AuthorRow } from '../account/AuthorRow';
-import { BackButton, Chip, Column, IconButton, Notice, Row, Text } from '../ui';
-import { PhotoStatusBadge } from './PhotoStatusBadge';
+import { BackButton, Chip, Column, IconButton, Notice, Row, StatusBadge, Text } from '../ui';
+import { ScreenStatusBar } from '../ui/ScreenStatusBar';
 
 function PhotoActions({ photo }) {
   const { t } = useTranslation();
@@ -66,6 +66,7 @@ export function PhotoOverlay({ photo, showsDetails }) {
 
   return (
     <>
+      <ScreenStatusBar isOverImage />
       <Row justify="space-between" style={[styles.topBar, { top: top + 6 }]}>
         <BackButton variant="overlay" />
         <PhotoActions photo={photo} />
@@ -86,7 +87,9 @@ export function PhotoOverlay({ photo, showsDetails }) {
                 onPress={() => navigation.navigate('ListingDetail', { listingId: photo.listingId })}
               />
             )}
-            <PhotoStatusBadge status={photo.status} />
+            {photo.status !== 'approved' && (
+              <StatusBadge namespace="gallery" status={photo.status} />
+            )}
           </Row>
           {photo.rejectReason && <Notice tone="danger" text={photo.rejectReason} />}
         </Column>

@@ -1,9 +1,10 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { pickPhotos } from '../../modals/PhotoSourceModal';
 import { createThemedStyles, radii } from '../../theme';
-import { Field, Icon, Picture, Row, Text, Touchable } from '../ui';
+import { Field, Icon, Picture, Row, Spinner, Text, Touchable } from '../ui';
 import { UploadOverlay } from './UploadOverlay';
 
 /** A form field for up to `maxCount` photos. `uploads` is the form's `useUploads()`. */
@@ -12,9 +13,16 @@ export function PhotoField({ control, name, rules, maxCount, uploads, ...fieldPr
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name, rules });
   const photos = field.value;
+  // Resizing the picked photos takes seconds, and a change made meanwhile would be overwritten.
+  const [isPicking, setIsPicking] = useState(false);
 
   async function addPhotos() {
-    field.onChange([...photos, ...(await pickPhotos(maxCount - photos.length))]);
+    setIsPicking(true);
+    const pickedPhotos = await pickPhotos(maxCount - photos.length);
+    setIsPicking(false);
+    if (pickedPhotos.length > 0) {
+      field.onChange([...photos, ...pickedPhotos]);
+    }
   }
 
   return (
@@ -30,6 +38,7 @@ export function PhotoField({ control, name, rules, maxCount, uploads, ...fieldPr
             <UploadOverlay file={photo} uploads={uploads} />
             <Touchable
               aria-label={t('media:removePhoto', { number: index + 1 })}
+              disabled={isPicking}
               style={styles.removeButton}
               onPress={() => field.onChange(photos.filter((item) => item !== photo))}
             >
@@ -40,8 +49,13 @@ export function PhotoField({ control, name, rules, maxCount, uploads, ...fieldPr
           </View>
         ))}
         {photos.length < maxCount && (
-          <Touchable style={[styles.tile, styles.addButton]} onPress={addPhotos}>
-            <Icon name="camera" size={26} color="primary" />
+          <Touchable
+            disabled={isPicking}
+            isDimmed={false}
+            style={[styles.tile, styles.addButton]}
+            onPress={addPhotos}
+          >
+            {isPicking ? <Spinner /> : <Icon name="camera" size={26} color="primary" />}
             <Text variant="small" color="primary" align="center">
               {t('media:addPhoto')}
             </Text>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,17 +17,19 @@ export function VideoPlayer({ uri, posterUri, shouldAutoplay = false }) {
   const { t } = useTranslation('media');
   const player = useVideoPlayer(uri, configurePlayer);
   const isAppActive = useIsAppActive();
+  const isScreenFocused = useIsFocused();
+  const isVisible = isAppActive && isScreenFocused;
   const [isPlaying, setIsPlaying] = useState(shouldAutoplay);
   const [isMuted, setIsMuted] = useState(true);
   const [hasFrame, setHasFrame] = useState(false);
 
   useEffect(() => {
-    if (isPlaying && isAppActive) {
+    if (isPlaying && isVisible) {
       player.play();
     } else {
       player.pause();
     }
-  }, [isAppActive, isPlaying, player]);
+  }, [isPlaying, isVisible, player]);
 
   function toggleSound() {
     configurePlayer(player, !isMuted);

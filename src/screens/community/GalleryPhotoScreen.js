@@ -1,13 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { PhotoViewer } from '../../components/gallery/PhotoViewer';
+import { PhotoOverlay } from '../../components/gallery/PhotoOverlay';
+import { PhotoViewer } from '../../components/media/PhotoViewer';
 import { CoverQueryView } from '../../components/ui';
 import { useGalleryPhoto, useGalleryPhotos } from '../../hooks/gallery/useGallery';
+
+function GalleryViewer({ photos, ...props }) {
+  return (
+    <PhotoViewer
+      photos={photos}
+      renderOverlay={({ index, showsDetails }) => (
+        <PhotoOverlay photo={photos[index]} showsDetails={showsDetails} />
+      )}
+      {...props}
+    />
+  );
+}
 
 function SinglePhotoViewer({ photoId }) {
   const { t } = useTranslation('gallery');
   return (
     <CoverQueryView query={useGalleryPhoto(photoId)} title={t('photo')}>
-      {(photo) => <PhotoViewer photos={[photo]} />}
+      {(photo) => <GalleryViewer photos={[photo]} />}
     </CoverQueryView>
   );
 }
@@ -21,7 +34,7 @@ function PhotoListViewer({ photoId, scope, city }) {
   }
   return (
     // The key keeps the opened photo on screen when a refetch adds newer photos before it.
-    <PhotoViewer
+    <GalleryViewer
       key={initialIndex}
       photos={photos}
       initialIndex={initialIndex}

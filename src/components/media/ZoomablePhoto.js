@@ -12,9 +12,10 @@ import { Picture } from '../ui';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
+const MAX_TAP_DISTANCE = 10;
 
 /** Zooms with a pinch or a double tap, and pans while `isZoomed`. */
-export function ZoomablePhoto({ photo, label, size, isZoomed, onZoomChange }) {
+export function ZoomablePhoto({ photo, label, size, isZoomed, onZoomChange, onTap }) {
   const colors = useColors();
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
@@ -51,18 +52,22 @@ export function ZoomablePhoto({ photo, label, size, isZoomed, onZoomChange }) {
       scale.set(withTiming(isZoomed ? 1 : DOUBLE_TAP_SCALE));
       scheduleOnRN(onZoomChange, !isZoomed);
     });
+  const singleTap = Gesture.Tap()
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onStart(() => scheduleOnRN(onTap));
+  const gesture = Gesture.Simultaneous(pinch, pan, Gesture.Exclusive(doubleTap, singleTap));
   const zoomStyle = useAnimatedStyle(() => {
     const { x, y } = limitOffset(offset.get(), scale.get());
     return { transform: [{ translateX: x }, { translateY: y }, { scale: scale.get() }] };
   });
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)} touchAction="pan-x">
+    <GestureDetector gesture={gesture} touchAction="pan-x">
       <View collapsable={false} style={[styles.frame, size]}>
         <Animated.View style={zoomStyle}>
           <Picture
             source={photo.url}
-            placeholder={{ uri: photo.thumbUrl }}
+            placeholder={photo.thumbUrl}
             placeholderContentFit="contain"
             contentFit="contain"
             allowDownscaling={false}

@@ -2,21 +2,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../theme';
-import { ScreenStatusBar } from '../ui/ScreenStatusBar';
-import { PhotoOverlay } from './PhotoOverlay';
+
 import { ZoomablePhoto } from './ZoomablePhoto';
 
-/** Shows `photos` full screen, one per page. */
-export function PhotoViewer({ photos, initialIndex = 0, onEndReached }) {
+/**
+ * Shows `photos` full screen, one per page, below `renderOverlay({ index, showsDetails })`.
+ * `showsDetails` is false while a photo is zoomed, and a tap toggles it.
+ * @param {{ photos: { url: string, thumbUrl?: string }[] }} props
+ */
+export function PhotoViewer({ photos, initialIndex = 0, renderOverlay, onEndReached }) {
   const { t } = useTranslation('media');
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
+  const [showsDetails, setShowsDetails] = useState(true);
 
   return (
     <View style={styles.viewer}>
-      <ScreenStatusBar isOverImage />
       <FlatList
         horizontal
         pagingEnabled
@@ -35,6 +38,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onEndReached }) {
             size={{ width, height }}
             isZoomed={isZoomed}
             onZoomChange={setIsZoomed}
+            onTap={() => setShowsDetails((value) => !value)}
           />
         )}
         onScroll={(event) =>
@@ -42,7 +46,10 @@ export function PhotoViewer({ photos, initialIndex = 0, onEndReached }) {
         }
         onEndReached={onEndReached}
       />
-      <PhotoOverlay photo={photos[pageIndex] ?? photos.at(-1)} showsDetails={!isZoomed} />
+      {renderOverlay({
+        index: Math.min(pageIndex, photos.length - 1),
+        showsDetails: showsDetails && !isZoomed,
+      })}
     </View>
   );
 }
