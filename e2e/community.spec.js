@@ -66,6 +66,28 @@ test('the gallery viewer swipes to the next photo and zooms', async ({ page, ope
   await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(900);
 });
 
+test('a tap on a gallery photo hides its details', async ({ page, openApp }) => {
+  const photoId = await createGalleryPhoto(await createUser(), { caption: 'A tall minaret' });
+  await openApp(`/gallery/${photoId}`);
+  await expect(getText(page, 'A tall minaret')).toBeVisible();
+
+  await page.mouse.click(200, 400);
+
+  await expect(getText(page, 'A tall minaret')).toBeHidden();
+});
+
+test('a new comment scrolls into view below a tall post', async ({ page, openApp }) => {
+  const author = await createUser();
+  const post = await createPost(author, { text: 'Line\n'.repeat(36) });
+  await openApp(`/posts/${post.id}`, author);
+
+  await getField(page, 'Write a comment').fill('One more thing');
+  await getButton(page, 'Send').click();
+
+  await expect(getField(page, 'Write a comment')).toHaveValue('');
+  await expect(getText(page, 'One more thing')).toBeInViewport();
+});
+
 test('a new friend sees a friends-only post, likes it and comments', async ({
   page,
   openApp,

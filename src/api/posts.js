@@ -39,8 +39,8 @@ export function listComments({ postId, ...params }) {
   return client.get(`/posts/${postId}/comments`, { params });
 }
 
-export function createComment({ postId, text }) {
-  return client.post(`/posts/${postId}/comments`, { text });
+export function createComment({ postId, ...comment }) {
+  return client.post(`/posts/${postId}/comments`, comment);
 }
 
 export function deleteComment(commentId) {

@@ -42,6 +42,7 @@ CommentInput:
   required: [text]
   properties:
     text: { type: string, minLength: 1, maxLength: 500 }
+    clientKey: { $ref: 'common.yaml#/ClientKey' }
 
 Comment:
   type: object

@@ -52,7 +52,7 @@ export async function listComments({ user, params, query }, response) {
 }
 
 export async function createComment({ user, params, body }, response) {
-  const comment = await postService.createComment(user, { postId: params.id, text: body.text });
+  const comment = await postService.createComment(user, { ...body, postId: params.id });
   response.status(201).json(serializeComment(comment));
 }
 

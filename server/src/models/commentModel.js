@@ -23,6 +23,10 @@ export function findComment(connection, commentId, viewerId) {
   return selectVisibleComments(connection, viewerId).where('comments.id', commentId).first();
 }
 
+export function findCommentByClientKey(connection, { userId, clientKey }) {
+  return selectVisibleComments(connection).where({ userId, clientKey }).first();
+}
+
 export async function insertComment(transaction, comment) {
   await transaction('posts').where({ id: comment.postId }).increment('commentCount', 1);
   return insertRow(transaction, 'comments', { createdAt: new Date(), ...comment });

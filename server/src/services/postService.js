@@ -83,14 +83,17 @@ export function setPostLike(user, postId, isLiked) {
   });
 }
 
-export function createComment(user, { postId, text }) {
+/** A repeated `clientKey` returns the comment that it created first. */
+export function createComment(user, { postId, text, clientKey }) {
   return db.transaction(async (transaction) => {
     const post = await lockVisiblePost(transaction, postId, user.id);
-    const commentId = await commentModel.insertComment(transaction, {
-      postId,
-      userId: user.id,
-      text,
-    });
+    const comment = { postId, userId: user.id, text, clientKey };
+    const existingComment =
+      clientKey && (await commentModel.findCommentByClientKey(transaction, comment));
+    if (existingComment) {
+      return existingComment;
+    }
+    const commentId = await commentModel.insertComment(transaction, comment);
     await notifyOfAction(transaction, {
       actor: user,
       userId: post.userId,

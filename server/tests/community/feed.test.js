@@ -182,6 +182,18 @@ describe('comments', () => {
     ]);
   });
 
+  it('stores one comment for a repeated client key', async () => {
+    const member = await createMember();
+    const post = await createPost(member);
+    const comment = { text: 'Lovely', clientKey: 'comment-key-1' };
+
+    await Promise.all(
+      range(2).map(() => member.api.post(`/posts/${post.id}/comments`).send(comment).expect(201)),
+    );
+
+    expect((await getPost(member, post)).commentCount).toBe(1);
+  });
+
   it.each(['postAuthor', 'commentAuthor'])('lets the %s delete a comment', async (role) => {
     const { post, comment, [role]: member } = await createCommentedPost();
 

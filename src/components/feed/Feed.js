@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFeed } from '../../hooks/feed/usePosts';
@@ -7,17 +8,28 @@ import { SignInPrompt } from '../account/SignInPrompt';
 import { FindPeopleButton } from '../people/FindPeopleButton';
 import { FollowButton } from '../people/FollowButton';
 import { MemberCard } from '../people/MemberCard';
-import { Column, EmptyState, Section } from '../ui';
+import { Button, Column, EmptyState, Section } from '../ui';
 import { PostList } from './PostList';
 
 function EmptyFeed() {
   const { t } = useTranslation('feed');
+  const navigation = useNavigation();
   const { data: suggestions = [] } = useMemberSearch();
 
   return (
     <Column style={styles.empty}>
       <EmptyState artwork="messages" title={t('empty.title')} message={t('empty.message')}>
-        {suggestions.length === 0 && <FindPeopleButton />}
+        {suggestions.length === 0 && (
+          <>
+            <FindPeopleButton />
+            <Button
+              variant="secondary"
+              icon="add"
+              label={t('newPost')}
+              onPress={() => navigation.navigate('NewPost')}
+            />
+          </>
+        )}
       </EmptyState>
       {suggestions.length > 0 && (
         <Section title={t('people:suggestions')}>

@@ -4,8 +4,8 @@ import { PostCard } from './PostCard';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
 
-/** A PagedList of posts, in which only the first video on screen plays. */
-export function PostList({ query, ...listProps }) {
+/** A list of posts, in which only the first video on screen plays. Pass `as={HeadedList}` with a header. */
+export function PostList({ as: ListComponent = PagedList, query, ...listProps }) {
   // FlashList reports no change when a new post takes over an index that was already visible.
   const [visibleIndexes, setVisibleIndexes] = useState([]);
   const updateVisibleIndexes = useCallback(
@@ -17,7 +17,7 @@ export function PostList({ query, ...listProps }) {
   );
 
   return (
-    <PagedList
+    <ListComponent
       query={query}
       skeleton={<SkeletonList shape="photo" count={3} />}
       extraData={activeIndex}

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import * as postsApi from '../../api/posts';
 import { OFFLINE_QUERY } from '../../services/offlineCache';
+import { queryClient } from '../../services/queryClient';
 import { useOptimisticMutation } from '../useOptimisticMutation';
 import { usePagedQuery } from '../usePagedQuery';
 
@@ -23,10 +24,20 @@ export function useMemberPosts(memberId) {
   });
 }
 
+function findListedPost(postId) {
+  return queryClient
+    .getQueriesData({ queryKey: ['posts'] })
+    .flatMap(([_queryKey, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((post) => post.id === postId);
+}
+
+/** A post that a list has loaded is shown at once, also offline. */
 export function usePost(postId) {
   return useQuery({
     queryKey: ['posts', 'detail', postId],
     queryFn: () => postsApi.getPost(postId),
+    initialData: () => findListedPost(postId),
   });
 }
 

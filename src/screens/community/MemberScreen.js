@@ -6,7 +6,7 @@ import { TipCard } from '../../components/tips/TipCard';
 import {
   Column,
   EmptyState,
-  PagedList,
+  HeadedList,
   QueryView,
   Screen,
   SegmentedControl,
@@ -18,12 +18,15 @@ import { useTips } from '../../hooks/tips/useTips';
 import { useSegmentParam } from '../../hooks/useSegmentParam';
 import { useMember } from '../../stores/sessionStore';
 
-function MemberContent({ profile, isOwnProfile }) {
+function MemberContent({ profile, isOwnProfile, onRefresh }) {
   const { t } = useTranslation('people');
   const segment = useSegmentParam(['posts', 'tips'], (name) => t(`content.${name}.title`));
   const postsQuery = useMemberPosts(profile.id);
   const tipsQuery = useTips({ userId: profile.id });
+  const query = segment.value === 'posts' ? postsQuery : tipsQuery;
   const listProps = {
+    query: { ...query, refetch: () => Promise.all([onRefresh(), query.refetch()]) },
+    skeleton: <SkeletonList shape="text" count={2} isPadded={false} />,
     header: (
       <Column gap={12}>
         <MemberProfileCard profile={profile} isOwnProfile={isOwnProfile} />
@@ -40,9 +43,9 @@ function MemberContent({ profile, isOwnProfile }) {
   };
 
   return segment.value === 'posts' ? (
-    <PostList query={postsQuery} {...listProps} />
+    <PostList as={HeadedList} {...listProps} />
   ) : (
-    <PagedList query={tipsQuery} renderItem={(tip) => <TipCard tip={tip} />} {...listProps} />
+    <HeadedList renderItem={(tip) => <TipCard tip={tip} />} {...listProps} />
   );
 }
 
@@ -59,7 +62,12 @@ export function MemberScreen({ route }) {
     >
       <QueryView query={query} skeleton={<SkeletonList shape="photo" count={2} />}>
         {(profile) => (
-          <MemberContent key={profile.id} profile={profile} isOwnProfile={isOwnProfile} />
+          <MemberContent
+            key={profile.id}
+            profile={profile}
+            isOwnProfile={isOwnProfile}
+            onRefresh={query.refetch}
+          />
         )}
       </QueryView>
     </Screen>

@@ -1,23 +1,34 @@
-import { useRef, useState } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ComposerScreen } from '../../components/chat/ComposerScreen';
 import { TextComposer } from '../../components/chat/TextComposer';
 import { CommentCard } from '../../components/feed/CommentCard';
 import { PostCard } from '../../components/feed/PostCard';
-import { Column, PagedList, QueryView, Section, SkeletonList, Text } from '../../components/ui';
+import { Column, HeadedList, QueryView, Section, SkeletonList, Text } from '../../components/ui';
 import { LIMITS } from '../../constants/limits';
 import { useComments, useCreateComment, usePost } from '../../hooks/feed/usePosts';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 
-const skeleton = <SkeletonList shape="photo" count={1} />;
-
-function PostDiscussion({ post, onDeleted }) {
+function PostDiscussion({ post, onRefresh, onDeleted }) {
   const { t } = useTranslation('feed');
   const inputRef = useRef(null);
-  const [text, setText] = useState('');
+  const listRef = useRef(null);
+  // Each version of the text has one key, so a double tap or a retry creates one comment.
+  const [input, setInput] = useState({ text: '' });
+  const setText = (text) => setInput({ text, clientKey: randomUUID() });
   const commentsQuery = useComments(post.id);
   const createComment = useCreateComment();
-  useDiscardConfirmation(text.trim() !== '');
+  useDiscardConfirmation(input.text.trim() !== '');
+
+  // A tall post would leave the member's new comment below the screen.
+  const isNewCommentListed =
+    createComment.isSuccess && commentsQuery.data?.[0]?.id === createComment.data.id;
+  useEffect(() => {
+    if (isNewCommentListed) {
+      listRef.current.scrollToIndex({ index: 0, viewPosition: 0.5, animated: true });
+    }
+  }, [isNewCommentListed]);
 
   function handleCommentCreated() {
     setText('');
@@ -32,17 +43,20 @@ function PostDiscussion({ post, onDeleted }) {
         onComment={() => inputRef.current.focus()}
         onDeleted={onDeleted}
       />
-      <Section title={t('comments.title')}>
-        {commentsQuery.data?.length === 0 && <Text color="textMuted">{t('comments.empty')}</Text>}
-      </Section>
+      <Section title={t('comments.title')} />
     </Column>
   );
   return (
     <>
-      <PagedList
-        query={commentsQuery}
+      <HeadedList
+        ref={listRef}
+        query={{
+          ...commentsQuery,
+          refetch: () => Promise.all([onRefresh(), commentsQuery.refetch()]),
+        }}
         gap={8}
-        skeleton={skeleton}
+        skeleton={<SkeletonList shape="text" count={1} isPadded={false} />}
+        empty={<Text color="textMuted">{t('comments.empty')}</Text>}
         header={header}
         renderItem={(comment) => <CommentCard comment={comment} postAuthorId={post.userId} />}
       />
@@ -50,11 +64,11 @@ function PostDiscussion({ post, onDeleted }) {
         inputRef={inputRef}
         label={t('comments.placeholder')}
         limits={LIMITS.CommentInput.text}
-        text={text}
+        text={input.text}
         isBusy={createComment.isPending}
         onChangeText={setText}
         onSend={() =>
-          createComment.mutate({ postId: post.id, text }, { onSuccess: handleCommentCreated })
+          createComment.mutate({ postId: post.id, ...input }, { onSuccess: handleCommentCreated })
         }
       />
     </>
@@ -63,11 +77,17 @@ function PostDiscussion({ post, onDeleted }) {
 
 export function PostScreen({ navigation, route }) {
   const { t } = useTranslation('feed');
+  const query = usePost(route.params.postId);
   return (
     <ComposerScreen title={t('post')}>
-      <QueryView query={usePost(route.params.postId)} skeleton={skeleton}>
+      <QueryView query={query} skeleton={<SkeletonList shape="photo" count={1} />}>
         {(post) => (
-          <PostDiscussion key={post.id} post={post} onDeleted={() => navigation.goBack()} />
+          <PostDiscussion
+            key={post.id}
+            post={post}
+            onRefresh={query.refetch}
+            onDeleted={() => navigation.goBack()}
+          />
         )}
       </QueryView>
     </ComposerScreen>
