@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { radii } from '../../theme';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { radii, typography } from '../../theme';
 import { formatAdPrice } from '../../utils/adText';
 import { formatTimeAgo } from '../../utils/dates';
 import { Card, Column, Row, Skeleton, Text } from '../ui';
@@ -11,6 +11,8 @@ const SKELETON_CARD_COUNT = 6;
 
 export function AdCard({ ad }) {
   const navigation = useNavigation();
+  // Every title takes two lines, so the cards of a row have the same height.
+  const titleHeight = 2 * typography.label.lineHeight * useWindowDimensions().fontScale;
   return (
     <Card isPadded={false} onPress={() => navigation.navigate('AdDetail', { adId: ad.id })}>
       <AdImage ad={ad} style={styles.image} />
@@ -18,7 +20,7 @@ export function AdCard({ ad }) {
         <Text variant="cardTitle" numberOfLines={1}>
           {formatAdPrice(ad)}
         </Text>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2} style={{ minHeight: titleHeight }}>
           {ad.title}
         </Text>
         <Text variant="caption" color="textMuted">
@@ -34,7 +36,7 @@ export function AdGridSkeleton() {
   return (
     <Row accessible role="progressbar" aria-label={t('loading')} wrap gap={12} style={styles.grid}>
       {Array.from({ length: SKELETON_CARD_COUNT }, (_value, index) => (
-        <Skeleton key={index} width="45%" height={210} radius={radii.card} style={styles.cell} />
+        <Skeleton key={index} width="45%" height={240} radius={radii.card} style={styles.cell} />
       ))}
     </Row>
   );

@@ -7,7 +7,7 @@ import { useArea } from '../../hooks/catalog/useArea';
 import { useFormDraft } from '../../hooks/media/useFormDraft';
 import { convertToFormFile, useUploads } from '../../hooks/media/useUploads';
 import { useClientKey } from '../../hooks/useClientKey';
-import { showSuccessToast } from '../../services/toast';
+import { showErrorToast, showSuccessToast } from '../../services/toast';
 import { useMember } from '../../stores/sessionStore';
 import { formatPhone } from '../../utils/format';
 import { setFieldErrors } from '../../utils/forms';
@@ -43,7 +43,13 @@ export function AdForm({ title, ad, onSaved }) {
   const { control, formState } = form;
   const draft = useFormDraft({ name: 'ad', form, filesField: 'photos', isEnabled: !ad });
   const uploads = useUploads();
-  const saveAd = useSaveAd();
+  // Saving continues if the member leaves the screen, so this can run after it has closed.
+  const saveAd = useSaveAd(() => {
+    if (!ad) {
+      draft.clearDraft();
+    }
+    showSuccessToast(t('business:sentForReview'));
+  });
   const { field: category } = useController({
     control,
     name: 'category',
@@ -51,12 +57,11 @@ export function AdForm({ title, ad, onSaved }) {
   });
   const { field: contactMethod } = useController({ control, name: 'contactMethod' });
 
-  function handleSuccess() {
-    if (!ad) {
-      draft.clearDraft();
+  /** Unlike a text field, the category takes no focus, so its error can be scrolled out of view. */
+  function showCategoryError(errors) {
+    if (errors.category) {
+      showErrorToast(errors.category.message);
     }
-    showSuccessToast(t('business:sentForReview'));
-    onSaved();
   }
 
   async function submitAd({ photos, price, ...fields }) {
@@ -64,7 +69,7 @@ export function AdForm({ title, ad, onSaved }) {
     if (photoIds) {
       saveAd.mutate(
         { adId: ad?.id, input: { ...fields, photoIds, price: parsePrice(price) } },
-        { onSuccess: handleSuccess, onError: (error) => setFieldErrors(form, error) },
+        { onSuccess: () => onSaved(), onError: (error) => setFieldErrors(form, error) },
       );
     }
   }
@@ -76,7 +81,7 @@ export function AdForm({ title, ad, onSaved }) {
       isDirty={Boolean(ad) && formState.isDirty}
       isSubmitDisabled={Boolean(ad) && !formState.isDirty}
       isBusy={uploads.isUploading || saveAd.isPending}
-      onSubmit={form.handleSubmit(submitAd)}
+      onSubmit={form.handleSubmit(submitAd, showCategoryError)}
     >
       <PhotoField
         control={control}

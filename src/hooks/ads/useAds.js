@@ -31,10 +31,13 @@ export function useAd(adId) {
   });
 }
 
-export function useSaveAd() {
+export function useSaveAd(onSuccess) {
   return useMutation({
     mutationFn: adsApi.saveAd,
-    onSuccess: (ad) => queryClient.setQueryData(['ads', 'detail', ad.id], ad),
+    onSuccess(ad) {
+      queryClient.setQueryData(['ads', 'detail', ad.id], ad);
+      onSuccess();
+    },
     meta,
   });
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildAd } from '../../support/bookingFactories';
 import { buildAccount } from '../../support/factories';
@@ -74,6 +74,16 @@ describe('new ad', () => {
     expect(await screen.findByText(/^Enter an amount such as/)).toBeOnTheScreen();
   });
 
+  it('reports a missing category beside the field and in a toast', async () => {
+    await renderOwnAds([]);
+    await pressButton('New ad');
+    await typeText('Title', 'Walnut bookcase');
+
+    await pressButton('Send for review');
+
+    expect(await screen.findAllByText('Choose a category.')).toHaveLength(2);
+  });
+
   it('restores a draft that was written offline', async () => {
     await renderOwnAds([]);
     setOffline();
@@ -83,6 +93,19 @@ describe('new ad', () => {
     await pressButton('New ad');
 
     expect(await screen.findByDisplayValue('Walnut bookcase')).toBeOnTheScreen();
+  });
+
+  it('starts empty after an ad was saved with its form already closed', async () => {
+    let respond;
+    await renderOwnAds([], { 'POST /ads': () => new Promise((resolve) => (respond = resolve)) });
+    await startAd('18.000');
+    await pressButton('Send for review');
+    await pressButton('Back');
+
+    await act(async () => respond(buildAd()));
+    await pressButton('New ad');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
   });
 
   it('starts empty after an ad was sent', async () => {
