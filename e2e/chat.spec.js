@@ -53,7 +53,7 @@ test('Acceptance check 7: Mutual match', async ({ page, openApp, openSecondApp }
   await page.mouse.down();
   await page.mouse.move(340, 350, { steps: 12 });
   await page.mouse.up();
-  await expect(getText(page, 'You’ve seen everyone')).toBeVisible();
+  await expect(getText(page, 'No new profiles right now')).toBeVisible();
   const denizPage = await openSecondApp('/meet', deniz);
   await getButton(denizPage, 'Like').click();
 

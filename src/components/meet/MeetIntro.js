@@ -1,18 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ARTWORK } from '../../constants/artwork';
 import { accents, radii } from '../../theme';
-import {
-  BottomBar,
-  Column,
-  ListRow,
-  Picture,
-  RowGroup,
-  ScrollContent,
-  Text,
-  WriteButton,
-} from '../ui';
+import { BottomBar, Column, ListRow, Picture, RowGroup, ScrollContent, Text } from '../ui';
 
 const FEATURES = {
   likes: { icon: 'heart', color: accents.pink },
@@ -20,10 +10,9 @@ const FEATURES = {
   safety: { icon: 'shield-checkmark', color: accents.green },
 };
 
-/** What a member without a Meet profile sees. */
-export function MeetIntro() {
+/** What a guest or a member without a Meet profile sees. `action` is its button. */
+export function MeetIntro({ action }) {
   const { t } = useTranslation('meet');
-  const navigation = useNavigation();
 
   return (
     <>
@@ -47,11 +36,7 @@ export function MeetIntro() {
         </RowGroup>
       </ScrollContent>
       <BottomBar>
-        <WriteButton
-          label={t('profile.create')}
-          style={styles.button}
-          onPress={() => navigation.navigate('MeetProfile')}
-        />
+        <Column fill>{action}</Column>
       </BottomBar>
     </>
   );
@@ -59,5 +44,4 @@ export function MeetIntro() {
 
 const styles = StyleSheet.create({
   artwork: { height: 190, borderRadius: radii.sheet },
-  button: { flex: 1 },
 });

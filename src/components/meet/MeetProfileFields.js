@@ -26,7 +26,7 @@ function AgeField({ control, name, style }) {
       control={control}
       name={name}
       label={t(`profile.${name}`)}
-      rules={{ validate: validateAge }}
+      rules={{ validate: validateAge, deps: name === 'minAge' ? 'maxAge' : undefined }}
       inputMode="numeric"
       style={style}
     />

@@ -3,14 +3,7 @@ import { MeetProfileScreen } from '../../screens/meet/MeetProfileScreen';
 import { MeetScreen } from '../../screens/meet/MeetScreen';
 import { NewMatchScreen } from '../../screens/meet/NewMatchScreen';
 
-export const meetRoutes = [
-  // On iOS, a back gesture across the whole screen would compete with swiping a card.
-  {
-    name: 'Meet',
-    path: 'meet',
-    component: MeetScreen,
-    options: { fullScreenGestureEnabled: false },
-  },
+const memberRoutes = [
   { name: 'MeetProfile', path: 'meet/profile', component: MeetProfileScreen },
   { name: 'Matches', path: 'meet/matches', component: MatchesScreen },
   {
@@ -19,4 +12,15 @@ export const meetRoutes = [
     component: NewMatchScreen,
     options: { animation: 'fade' },
   },
-].map((route) => ({ ...route, access: 'member', titleKey: 'meet:title' }));
+];
+
+export const meetRoutes = [
+  // On iOS, a back gesture across the whole screen would compete with swiping a card.
+  {
+    name: 'Meet',
+    path: 'meet',
+    component: MeetScreen,
+    options: { fullScreenGestureEnabled: false },
+  },
+  ...memberRoutes.map((route) => ({ ...route, access: 'member', titleKey: 'meet:title' })),
+];

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { DeckSkeleton } from '../../components/meet/DeckSkeleton';
 import { MeetDeck } from '../../components/meet/MeetDeck';
@@ -9,17 +10,22 @@ import {
   QueryView,
   Screen,
   ScrollContent,
+  WriteButton,
 } from '../../components/ui';
 import { useMeetProfile } from '../../hooks/meet/useMeet';
+import { useMember } from '../../stores/sessionStore';
 
-export function MeetScreen({ navigation }) {
+function MemberMeetScreen() {
   const { t } = useTranslation('meet');
+  const navigation = useNavigation();
   const query = useMeetProfile();
   const openProfile = () => navigation.navigate('MeetProfile');
 
   function renderContent(profile) {
     if (!profile) {
-      return <MeetIntro />;
+      return (
+        <MeetIntro action={<WriteButton label={t('profile.create')} onPress={openProfile} />} />
+      );
     }
     if (profile.visible) {
       return <MeetDeck />;
@@ -54,6 +60,25 @@ export function MeetScreen({ navigation }) {
       <QueryView query={query} skeleton={<DeckSkeleton />}>
         {renderContent}
       </QueryView>
+    </Screen>
+  );
+}
+
+export function MeetScreen({ navigation }) {
+  const { t } = useTranslation('meet');
+  if (useMember()) {
+    return <MemberMeetScreen />;
+  }
+  return (
+    <Screen title={t('title')}>
+      <MeetIntro
+        action={
+          <Button
+            label={t('account:signIn.action')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        }
+      />
     </Screen>
   );
 }
