@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ConversationCard } from '../../components/chat/ConversationCard';
+import { ConversationList } from '../../components/chat/ConversationList';
 import { FindPeopleButton } from '../../components/people/FindPeopleButton';
-import { EmptyState, IconButton, PagedList, Screen } from '../../components/ui';
-import { useConversations } from '../../hooks/chat/useConversations';
+import { IconButton, Screen } from '../../components/ui';
 
 export function InboxScreen({ navigation }) {
   const { t } = useTranslation('chat');
@@ -18,20 +17,9 @@ export function InboxScreen({ navigation }) {
         />
       }
     >
-      <PagedList
-        query={useConversations()}
-        gap={8}
-        renderItem={(conversation) => (
-          <ConversationCard
-            conversation={conversation}
-            onPress={() => navigation.navigate('Chat', { conversationId: conversation.id })}
-          />
-        )}
-        empty={
-          <EmptyState artwork="messages" title={t('empty.title')} message={t('empty.message')}>
-            <FindPeopleButton />
-          </EmptyState>
-        }
+      <ConversationList
+        emptyAction={<FindPeopleButton />}
+        onSelect={(conversationId) => navigation.navigate('Chat', { conversationId })}
       />
     </Screen>
   );
