@@ -1,13 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { FlashList } from '@shopify/flash-list';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { buildMemberProfile, buildPost } from '../../support/communityFactories';
 import { buildAccount } from '../../support/factories';
 import { buildPage, buildRefusal } from '../../support/mockApi';
 import { pressButton, renderApp, setOffline, typeText } from '../../support/renderApp';
-
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
 function renderFeed(posts, responses) {
   return renderApp({
@@ -15,31 +11,6 @@ function renderFeed(posts, responses) {
     user: buildAccount(),
     responses: { 'GET /posts': buildPage(posts), ...responses },
   });
-}
-
-function renderComposer({ isEnabled = true, responses } = {}) {
-  const videoUpload = { isEnabled, maxSeconds: 60, maxMegabytes: 300 };
-  return renderApp({
-    path: '/posts/new',
-    user: buildAccount(),
-    responses: { 'GET /config': { senders: ['email'], videoUpload }, ...responses },
-  });
-}
-
-async function addVideo(fields) {
-  launchImageLibraryAsync.mockResolvedValue({
-    assets: [
-      {
-        uri: 'file:///cache/clip.mov',
-        mimeType: 'video/quicktime',
-        duration: 60_020,
-        fileSize: 1e6,
-        ...fields,
-      },
-    ],
-  });
-  await pressButton(/Add video/);
-  await pressButton('Choose from library');
 }
 
 function buildVideoPost(id) {
@@ -102,6 +73,46 @@ describe('feed', () => {
     expect(screen.queryAllByRole('button', { name: 'Pause video' })).toHaveLength(expectedCount);
   });
 
+  it('opens the tapped photo full screen', async () => {
+    const media = ['31', '32'].map((id) => ({
+      id,
+      type: 'photo',
+      url: `${id}.jpg`,
+      width: 800,
+      height: 600,
+    }));
+    await renderFeed([buildPost({ media })]);
+
+    await pressButton('Photo 2 of 2');
+
+    expect(within(await screen.findByLabelText('Photos')).getByText('2 / 2')).toBeOnTheScreen();
+  });
+
+  it('opens a post of the feed while offline', async () => {
+    await renderFeed([buildPost()]);
+    await screen.findByText('Sunset in Moda');
+    setOffline();
+
+    await pressButton('Comments, 0');
+
+    await screen.findByRole('heading', { name: 'Comments' });
+    expect(screen.getByText('Sunset in Moda')).toBeOnTheScreen();
+  });
+
+  it('sends a comment again with the same client key', async () => {
+    const { listRequests } = await renderFeed([buildPost()], { 'GET /posts/30': buildPost() });
+    await pressButton('Comments, 0');
+    await typeText('Write a comment', 'Lovely');
+
+    await pressButton('Send');
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
+    await pressButton('Send');
+
+    const [firstRequest, secondRequest] = listRequests('POST /posts/30/comments');
+    expect(firstRequest.body.clientKey).toEqual(expect.any(String));
+    expect(secondRequest.body).toEqual(firstRequest.body);
+  });
+
   it('keeps a comment that could not be sent', async () => {
     await renderFeed([buildPost()], {
       'GET /posts/30': buildPost(),
@@ -115,64 +126,5 @@ describe('feed', () => {
 
     expect(await screen.findByText('Too many attempts.')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Lovely')).toBeOnTheScreen();
-  });
-});
-
-describe('post composer', () => {
-  it('explains that video upload is off', async () => {
-    await renderComposer({ isEnabled: false });
-
-    expect(await screen.findByText(/Video upload is turned off/)).toBeOnTheScreen();
-  });
-
-  it.each([
-    [{ duration: 75_000 }, /at most 60 seconds/],
-    [{ fileSize: 4e8 }, /larger than 300 MB/],
-  ])('refuses a library video with %o', async (fields, expectedMessage) => {
-    await renderComposer();
-
-    await addVideo(fields);
-
-    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-  });
-
-  it('publishes a video of 60 s and deletes the draft’s copy', async () => {
-    const { adapters, listRequests } = await renderComposer({
-      responses: { 'POST /media': { id: 'video-id' }, 'POST /posts': buildPost() },
-    });
-
-    await addVideo();
-    await pressButton('Post');
-
-    await waitFor(() => expect(adapters.files.deleteDraftFile).toHaveBeenCalledWith('clip.mov'));
-    expect(listRequests('POST /posts')).toMatchObject([
-      { body: { mediaIds: ['video-id'], audience: 'friends' } },
-    ]);
-  });
-
-  it('restores a draft that was written offline', async () => {
-    await renderComposer();
-    setOffline();
-    await typeText('Your post', 'From the ferry');
-
-    await screen.unmountAsync();
-    await renderComposer();
-
-    expect(await screen.findByDisplayValue('From the ferry')).toBeOnTheScreen();
-  });
-
-  it('erases the draft and its files at sign-out', async () => {
-    const { adapters } = await renderComposer({ responses: { 'POST /auth/sign-out': '' } });
-    await addVideo();
-    await screen.findByText('Draft saved on this phone');
-
-    await pressButton('Back');
-    // React Navigation gives tabs the button role on iOS.
-    await pressButton(/^Profile/, /button|tab/);
-    await pressButton('Sign out');
-    await pressButton('Sign out');
-
-    await waitFor(() => expect(adapters.files.clearDraftFiles).toHaveBeenCalled());
-    expect(await AsyncStorage.getItem('drafts')).not.toContain('clip.mov');
   });
 });
