@@ -7,7 +7,7 @@ async function getAdPath(title) {
 }
 
 declareScreen('ads', { path: '/ads', hasStates: true });
-declareScreen('ads-own', { path: '/my-ads', login: 'member' });
+declareScreen('ads-own', { path: '/my-ads', login: 'member', hasStates: true });
 declareScreen('ads-own-empty', { path: '/my-ads', login: 'taxi' });
 declareScreen('ad', { path: () => getAdPath('Three-seat sofa'), hasStates: true });
 declareScreen('ad-without-photo', { path: () => getAdPath('Turkish lessons for beginners') });
@@ -23,10 +23,16 @@ test('own ad', async ({ page, openApp, captureScreen, t }) => {
   await captureScreen('ad-edit');
 });
 
-test('full photo of a pending ad', async ({ page, openApp, captureScreen, t }) => {
-  const title = t('business:photoNumber', { number: 1 });
-  await openApp('/moderation?queue=ads', await signInSampleUser('moderator'));
-  await getButton(page, title).first().click();
-  await page.getByRole('dialog', { name: title }).waitFor();
-  await captureScreen('moderation-full-photo');
+test('photo viewer', async ({ page, openApp, captureScreen, t }) => {
+  await openApp(await getAdPath('Three-seat sofa'));
+  await getButton(page, t('media:photoPosition', { number: 1, total: 1 })).click();
+  await captureScreen('ad-photo');
+});
+
+test('ad form errors', async ({ page, openApp, captureScreen, t }) => {
+  await openApp('/ads/new', await signInSampleUser('member'));
+  await getButton(page, t('ads:form.byPhone')).click();
+  await captureScreen('ad-new-contact');
+  await getButton(page, t('business:submitForReview')).click();
+  await captureScreen('ad-new-errors');
 });

@@ -26,9 +26,10 @@ async function createThread() {
 }
 
 declareScreen('meet', { path: '/meet', login: 'member', hasStates: true });
+declareScreen('meet-guest', { path: '/meet' });
 declareScreen('meet-intro', { path: '/meet', login: 'taxi' });
 declareScreen('meet-profile', { path: '/meet/profile', login: 'member' });
-declareScreen('meet-matches', { path: '/meet/matches', login: 'member' });
+declareScreen('meet-matches', { path: '/meet/matches', login: 'member', hasStates: true });
 declareScreen('meet-matches-empty', { path: '/meet/matches', login: 'finn' });
 declareScreen('meet-match', {
   path: async () => `/meet/matches/${await findSampleConversationId('match', 'emre')}`,
@@ -93,6 +94,9 @@ test('sharing a location', async ({ page, openApp, captureScreen, t }) => {
   await getButton(page, t('chat:location.durations.480')).click();
   await getButton(page, t('chat:location.openMap')).waitFor();
   await captureScreen('chat-location-own');
+  await getButton(page, t('chat:location.openMap')).click();
+  await getButton(page, t('chat:location.stop')).click();
+  await captureScreen('chat-location-ended');
 });
 
 test('cards, a failed message and a closed thread', async ({ page, openApp, captureScreen, t }) => {

@@ -24,12 +24,16 @@ declareScreen('gallery-own', { path: '/community?segment=gallery&scope=own', log
 declareScreen('gallery-empty', { path: '/community?segment=gallery&scope=own', login: 'taxi' });
 declareScreen('gallery-new', { path: '/gallery/new', login: 'member' });
 declareScreen('gallery-queue', { path: '/moderation?queue=photos', login: 'moderator' });
-declareScreen('people-find', { path: '/members', login: 'taxi' });
-declareScreen('people-friends', { path: '/friends', login: 'member' });
+declareScreen('people-find', { path: '/members', login: 'taxi', hasStates: true });
+declareScreen('people-friends', { path: '/friends', login: 'member', hasStates: true });
 declareScreen('people-empty', { path: '/friends', login: 'taxi' });
 declareScreen('people-requests', { path: '/friends?segment=requests', login: 'member' });
 declareScreen('people-blocked', { path: '/friends?segment=blocked', login: 'member' });
-declareScreen('people-member', { path: () => getMemberPath('omar'), login: 'member' });
+declareScreen('people-member', {
+  path: () => getMemberPath('omar'),
+  login: 'member',
+  hasStates: true,
+});
 
 test('a friend’s profile', async ({ page, openApp, captureScreen, t }) => {
   await openApp(await getMemberPath('deniz'), await signInSampleUser('member'));
