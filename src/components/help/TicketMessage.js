@@ -1,18 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { APP_ICON } from '../../constants/artwork';
-import { openModal } from '../../stores/modalStore';
+import { showPhotos } from '../../modals/PhotoViewerModal';
 import { createThemedStyles, radii } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
-import { Avatar, Card, Column, Picture, Row, Sheet, Text, Touchable } from '../ui';
-
-function ScreenshotModal({ url, onClose }) {
-  const { t } = useTranslation('help');
-  return (
-    <Sheet isTall title={t('screenshot')} onClose={onClose}>
-      <Picture source={url} label={t('screenshot')} contentFit="contain" style={{ flex: 1 }} />
-    </Sheet>
-  );
-}
+import { Avatar, Card, Column, Picture, Row, Text, Touchable } from '../ui';
 
 export function TicketMessage({ message: { from, text, screenshot, at }, author }) {
   const { t } = useTranslation('help');
@@ -38,7 +29,7 @@ export function TicketMessage({ message: { from, text, screenshot, at }, author 
         <Touchable
           aria-label={t('screenshot')}
           style={styles.screenshot}
-          onPress={() => openModal(ScreenshotModal, { url: screenshot.url })}
+          onPress={() => showPhotos([screenshot.url])}
         >
           <Picture source={screenshot.thumbUrl} style={styles.screenshot} />
         </Touchable>

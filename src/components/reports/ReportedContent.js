@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { showPhotos } from '../../modals/PhotoViewerModal';
 import { openExternalUrl } from '../../services/externalApps';
 import { AuthorRow } from '../account/AuthorRow';
 import { Icon, InsetBox, Picture, Row, Text, Touchable } from '../ui';
@@ -25,7 +26,7 @@ export function ReportedContent({ report: { author, isAuthorSuspended, content }
               key={id}
               aria-label={t('queue.openFile', { number: index + 1 })}
               style={styles.thumbnail}
-              onPress={() => openExternalUrl(url)}
+              onPress={() => (type === 'video' ? openExternalUrl(url) : showPhotos([url]))}
             >
               <Picture source={thumbUrl} style={StyleSheet.absoluteFill} />
               {type === 'video' && <Icon name="play-circle" size={36} color="white" />}
