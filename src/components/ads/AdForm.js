@@ -7,10 +7,10 @@ import { useArea } from '../../hooks/catalog/useArea';
 import { useFormDraft } from '../../hooks/media/useFormDraft';
 import { convertToFormFile, useUploads } from '../../hooks/media/useUploads';
 import { useClientKey } from '../../hooks/useClientKey';
-import { showErrorToast, showSuccessToast } from '../../services/toast';
+import { showSuccessToast } from '../../services/toast';
 import { useMember } from '../../stores/sessionStore';
 import { formatPhone } from '../../utils/format';
-import { setFieldErrors } from '../../utils/forms';
+import { setFieldErrors, showInvalidFormToast } from '../../utils/forms';
 import { parsePrice } from '../../utils/price';
 import { PhoneField } from '../forms/PhoneField';
 import { PriceField } from '../forms/PriceField';
@@ -57,13 +57,6 @@ export function AdForm({ title, ad, onSaved }) {
   });
   const { field: contactMethod } = useController({ control, name: 'contactMethod' });
 
-  /** Unlike a text field, the category takes no focus, so its error can be scrolled out of view. */
-  function showCategoryError(errors) {
-    if (errors.category) {
-      showErrorToast(errors.category.message);
-    }
-  }
-
   async function submitAd({ photos, price, ...fields }) {
     const photoIds = await uploads.uploadFiles(photos);
     if (photoIds) {
@@ -81,7 +74,7 @@ export function AdForm({ title, ad, onSaved }) {
       isDirty={Boolean(ad) && formState.isDirty}
       isSubmitDisabled={Boolean(ad) && !formState.isDirty}
       isBusy={uploads.isUploading || saveAd.isPending}
-      onSubmit={form.handleSubmit(submitAd, showCategoryError)}
+      onSubmit={form.handleSubmit(submitAd, showInvalidFormToast)}
     >
       <PhotoField
         control={control}

@@ -7,9 +7,8 @@ import { LIMITS } from '../../constants/limits';
 import { convertToFormFile, useUploads } from '../../hooks/media/useUploads';
 import { useDeleteMeetProfile, useMeetProfile, useSaveMeetProfile } from '../../hooks/meet/useMeet';
 import { confirmAction } from '../../modals/ConfirmModal';
-import { showErrorToast } from '../../services/toast';
 import { useMember } from '../../stores/sessionStore';
-import { setFieldErrors } from '../../utils/forms';
+import { setFieldErrors, showInvalidFormToast } from '../../utils/forms';
 
 function createFormValues(member) {
   const { minimum, maximum } = LIMITS.MeetProfileInput.age;
@@ -98,7 +97,7 @@ function MeetProfileForm({ profile }) {
       submitLabel={t('common:save')}
       isDirty={form.formState.isDirty}
       isBusy={uploads.isUploading || saveProfile.isPending || deleteProfile.isPending}
-      onSubmit={form.handleSubmit(submitProfile, () => showErrorToast(t('profile.incomplete')))}
+      onSubmit={form.handleSubmit(submitProfile, showInvalidFormToast)}
     >
       {profile && (
         <Card isPadded={false}>

@@ -3,6 +3,7 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { buildMemberProfile, buildPost } from '../../support/communityFactories';
 import { buildAccount } from '../../support/factories';
 import { buildPage, buildRefusal } from '../../support/mockApi';
+import { openDeepLink } from '../../support/phoneEvents';
 import { pressButton, renderApp, setOffline, typeText } from '../../support/renderApp';
 
 function renderFeed(posts, responses) {
@@ -20,6 +21,14 @@ function buildVideoPost(id) {
       { id, type: 'video', url: `${id}.mp4`, thumbUrl: `${id}.jpg`, width: 1280, height: 720 },
     ],
   });
+}
+
+/** Reports the first `postCount` posts as visible. */
+function showPosts(postCount) {
+  const viewableItems = Array.from({ length: postCount }, (_value, index) => ({ index }));
+  act(() =>
+    screen.UNSAFE_getByType(FlashList.type).props.onViewableItemsChanged({ viewableItems }),
+  );
 }
 
 describe('feed', () => {
@@ -60,15 +69,10 @@ describe('feed', () => {
     [2, 1],
     [0, 0],
   ])('with %i videos on screen, plays %i', async (visibleCount, expectedCount) => {
-    const posts = ['31', '32'].map(buildVideoPost);
-    await renderFeed(posts);
+    await renderFeed(['31', '32'].map(buildVideoPost));
     await screen.findAllByText('Sunset in Moda');
 
-    act(() =>
-      screen.UNSAFE_getByType(FlashList.type).props.onViewableItemsChanged({
-        viewableItems: posts.slice(0, visibleCount).map((item, index) => ({ item, index })),
-      }),
-    );
+    showPosts(visibleCount);
 
     expect(screen.queryAllByRole('button', { name: 'Pause video' })).toHaveLength(expectedCount);
   });
@@ -86,6 +90,17 @@ describe('feed', () => {
     await pressButton('Photo 2 of 2');
 
     expect(within(await screen.findByLabelText('Photos')).getByText('2 / 2')).toBeOnTheScreen();
+  });
+
+  it('stops a video when another screen opens', async () => {
+    await renderFeed([buildVideoPost('31')]);
+    await screen.findByText('Sunset in Moda');
+    showPosts(1);
+    await screen.findByRole('button', { name: 'Pause video' });
+
+    await openDeepLink('/about');
+
+    expect(screen.queryByLabelText('Pause video', { includeHiddenElements: true })).toBeNull();
   });
 
   it('opens a post of the feed while offline', async () => {

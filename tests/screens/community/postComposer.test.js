@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { createVideoPlayer } from 'expo-video';
 import { buildPost } from '../../support/communityFactories';
 import { buildAccount } from '../../support/factories';
+import { openDeepLink } from '../../support/phoneEvents';
 import { pressButton, renderApp, setOffline, typeText } from '../../support/renderApp';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -62,6 +64,18 @@ describe('post composer', () => {
     expect(listRequests('POST /posts')).toMatchObject([
       { body: { mediaIds: ['video-id'], audience: 'friends' } },
     ]);
+  });
+
+  it('pauses the video preview when another screen opens', async () => {
+    await renderComposer();
+    await addVideo();
+    await pressButton('Play video');
+    const player = createVideoPlayer.mock.results.at(-1).value;
+    player.pause.mockClear();
+
+    await openDeepLink('/about');
+
+    expect(player.pause).toHaveBeenCalled();
   });
 
   it('restores a draft that was written offline', async () => {
