@@ -1,40 +1,17 @@
-import { findSampleUser } from '../../server/dev/samples/support.js';
 import { db } from '../../server/src/db.js';
-import { findConversationId } from '../../server/src/models/conversationModel.js';
 import { removeFriend } from '../../server/src/services/friendService.js';
 import { sendMessage } from '../../server/src/services/messageService.js';
-import {
-  createFriendship,
-  createMeetProfile,
-} from '../../server/tests/support/communityFactories.js';
+import { createFriendship } from '../../server/tests/support/communityFactories.js';
 import { createUser } from '../../server/tests/support/factories.js';
 import { getButton, getField, getText } from '../support/fixtures.js';
-import { declareScreen, getListingPath, scrollDown, signInSampleUser, test } from './support.js';
-
-async function findSampleConversationId(kind, peerLogin) {
-  const users = [await findSampleUser(db, 'member'), await findSampleUser(db, peerLogin)];
-  return findConversationId(
-    db,
-    users.map(({ id }) => id),
-    { kind },
-  );
-}
+import { findSampleConversationId } from './conversations.js';
+import { declareScreen, getListingPath, signInSampleUser, test } from './support.js';
 
 async function createThread() {
   const [user, friend] = [await createUser(), await createUser({ displayName: 'Mert Kaya' })];
   return { user, friend, conversationId: await createFriendship(user, friend) };
 }
 
-declareScreen('meet', { path: '/meet', login: 'member', hasStates: true });
-declareScreen('meet-guest', { path: '/meet' });
-declareScreen('meet-intro', { path: '/meet', login: 'taxi' });
-declareScreen('meet-profile', { path: '/meet/profile', login: 'member' });
-declareScreen('meet-matches', { path: '/meet/matches', login: 'member', hasStates: true });
-declareScreen('meet-matches-empty', { path: '/meet/matches', login: 'finn' });
-declareScreen('meet-match', {
-  path: async () => `/meet/matches/${await findSampleConversationId('match', 'emre')}`,
-  login: 'member',
-});
 declareScreen('inbox', { path: '/chats', login: 'member', hasStates: true });
 declareScreen('inbox-empty', { path: '/chats', login: 'taxi' });
 declareScreen('chat', {
@@ -45,27 +22,6 @@ declareScreen('chat', {
 declareScreen('chat-enquiry', {
   path: async () => `/chats/${await findSampleConversationId('listing', 'owner')}`,
   login: 'member',
-});
-
-for (const [name, fields] of Object.entries({
-  'meet-hidden': { visible: false },
-  'meet-empty': { city: 'van', minAge: 90 },
-})) {
-  test(name, async ({ openApp, captureScreen }) => {
-    const user = await createUser();
-    await createMeetProfile(user, fields);
-    await openApp('/meet', user);
-    await captureScreen(name);
-  });
-}
-
-test('meet profile errors', async ({ page, openApp, captureScreen, t }) => {
-  await openApp('/meet/profile', await signInSampleUser('taxi'));
-  await getField(page, t('meet:profile.age')).fill('17');
-  await getButton(page, t('save')).click();
-  await captureScreen('meet-profile-errors');
-  await scrollDown(page, 900);
-  await captureScreen('meet-profile-preferences');
 });
 
 test('a friend’s live location', async ({ page, openApp, captureScreen, t }) => {
