@@ -5,9 +5,10 @@ import { formatTimeAgo } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { getCityName } from '../../utils/listingText';
 import { AuthorRow } from '../account/AuthorRow';
+import { PhotoButton } from '../media/PhotoButton';
 import { ReviewButtons } from '../moderation/ReviewButtons';
 import { ReviewQueue } from '../moderation/ReviewQueue';
-import { Card, Picture, Text } from '../ui';
+import { Card, Text } from '../ui';
 
 function PendingPhotoCard({ photo }) {
   const review = useReview({ queue: 'gallery', itemId: photo.id });
@@ -21,7 +22,7 @@ function PendingPhotoCard({ photo }) {
           formatTimeAgo(photo.createdAt),
         )}
       />
-      <Picture source={photo.url} contentFit="contain" style={styles.photo} />
+      <PhotoButton sources={[photo.url]} index={0} contentFit="contain" style={styles.photo} />
       {photo.caption !== '' && <Text>{photo.caption}</Text>}
       <ReviewButtons {...review} />
     </Card>
@@ -38,5 +39,5 @@ export function PhotoQueue() {
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 4 / 3, borderRadius: radii.control },
+  photo: { aspectRatio: 4 / 3, overflow: 'hidden', borderRadius: radii.control },
 });

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { showPhotos } from '../../modals/PhotoViewerModal';
 import { Picture, Touchable } from '../ui';
 
-/** The image at `index` of `sources`, cropped to the size in `style`. A tap opens it full screen. */
-export function PhotoButton({ sources, index, style }) {
+/** The image at `index` of `sources`, at the size in `style`. A tap opens it full screen. */
+export function PhotoButton({ sources, index, contentFit = 'cover', style }) {
   const { t } = useTranslation('media');
   return (
     <Touchable
@@ -12,7 +12,7 @@ export function PhotoButton({ sources, index, style }) {
       style={style}
       onPress={() => showPhotos(sources, index)}
     >
-      <Picture source={sources[index]} style={StyleSheet.absoluteFill} />
+      <Picture source={sources[index]} contentFit={contentFit} style={StyleSheet.absoluteFill} />
     </Touchable>
   );
 }

@@ -17,7 +17,7 @@ export function MeetCard({ card }) {
       <Picture source={card.photo.url} style={StyleSheet.absoluteFill} />
       <LinearGradient
         colors={[colors.transparent, colors.scrimStrong]}
-        locations={[0, 0.75]}
+        locations={[0, 0.5]}
         style={styles.details}
       >
         <Text

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import * as adsApi from '../../api/ads';
+import { findListedItem } from '../../services/listCache';
 import { OFFLINE_QUERY } from '../../services/offlineCache';
 import { queryClient } from '../../services/queryClient';
 import { usePagedQuery } from '../usePagedQuery';
@@ -27,6 +28,7 @@ export function useAd(adId) {
   return useQuery({
     queryKey: ['ads', 'detail', adId],
     queryFn: () => adsApi.getAd(adId),
+    initialData: () => findListedItem('ads', adId),
     ...OFFLINE_QUERY,
   });
 }

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import * as postsApi from '../../api/posts';
+import { findListedItem } from '../../services/listCache';
 import { OFFLINE_QUERY } from '../../services/offlineCache';
-import { queryClient } from '../../services/queryClient';
 import { useOptimisticMutation } from '../useOptimisticMutation';
 import { usePagedQuery } from '../usePagedQuery';
 
@@ -24,20 +24,11 @@ export function useMemberPosts(memberId) {
   });
 }
 
-function findListedPost(postId) {
-  return queryClient
-    .getQueriesData({ queryKey: ['posts'] })
-    .flatMap(([_queryKey, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((post) => post.id === postId);
-}
-
-/** A post that a list has loaded is shown at once, also offline. */
 export function usePost(postId) {
   return useQuery({
     queryKey: ['posts', 'detail', postId],
     queryFn: () => postsApi.getPost(postId),
-    initialData: () => findListedPost(postId),
+    initialData: () => findListedItem('posts', postId),
   });
 }
 

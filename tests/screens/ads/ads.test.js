@@ -28,6 +28,16 @@ describe('browsing ads', () => {
     expect(await screen.findByText('₺9,500')).toBeOnTheScreen();
   });
 
+  it('opens an ad of the list while offline', async () => {
+    await renderApp({ path: '/ads', responses: { 'GET /ads': buildPage([buildAd()]) } });
+    await screen.findByText('Three-seat sofa');
+    setOffline();
+
+    await pressButton(/Three-seat sofa/);
+
+    expect(await screen.findByText('Two years old.')).toBeOnTheScreen();
+  });
+
   it('calls a seller who chose the phone', async () => {
     await renderApp({
       path: '/ads/60',

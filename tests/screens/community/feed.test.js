@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { buildMemberProfile, buildPost } from '../../support/communityFactories';
 import { buildAccount } from '../../support/factories';
 import { buildPage, buildRefusal } from '../../support/mockApi';
-import { openDeepLink } from '../../support/phoneEvents';
+import { openDeepLink, pressAndroidBackButton } from '../../support/phoneEvents';
 import { pressButton, renderApp, setOffline, typeText } from '../../support/renderApp';
 
 function renderFeed(posts, responses) {
@@ -12,6 +13,17 @@ function renderFeed(posts, responses) {
     user: buildAccount(),
     responses: { 'GET /posts': buildPage(posts), ...responses },
   });
+}
+
+function buildPhotoPost() {
+  const media = ['31', '32'].map((id) => ({
+    id,
+    type: 'photo',
+    url: `${id}.jpg`,
+    width: 800,
+    height: 600,
+  }));
+  return buildPost({ media });
 }
 
 function buildVideoPost(id) {
@@ -78,19 +90,23 @@ describe('feed', () => {
   });
 
   it('opens the tapped photo full screen', async () => {
-    const media = ['31', '32'].map((id) => ({
-      id,
-      type: 'photo',
-      url: `${id}.jpg`,
-      width: 800,
-      height: 600,
-    }));
-    await renderFeed([buildPost({ media })]);
+    await renderFeed([buildPhotoPost()]);
 
     await pressButton('Photo 2 of 2');
 
     expect(within(await screen.findByLabelText('Photos')).getByText('2 / 2')).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'android') {
+    it('closes the photo viewer with the back button', async () => {
+      await renderFeed([buildPhotoPost()]);
+      await pressButton('Photo 1 of 2');
+
+      await pressAndroidBackButton();
+
+      expect(screen.queryByLabelText('Photos')).not.toBeOnTheScreen();
+    });
+  }
 
   it('stops a video when another screen opens', async () => {
     await renderFeed([buildVideoPost('31')]);
