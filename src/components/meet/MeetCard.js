@@ -23,7 +23,7 @@ export function MeetCard({ card }) {
         <Text
           variant="title"
           color="white"
-          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
         >{`${card.displayName}, ${card.age}`}</Text>
         <Row gap={4}>
           <Icon name="location" size={15} color="white" />
