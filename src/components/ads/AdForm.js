@@ -10,7 +10,7 @@ import { useClientKey } from '../../hooks/useClientKey';
 import { showSuccessToast } from '../../services/toast';
 import { useMember } from '../../stores/sessionStore';
 import { formatPhone } from '../../utils/format';
-import { setFieldErrors } from '../../utils/forms';
+import { setFieldErrors, showInvalidFormToast } from '../../utils/forms';
 import { parsePrice } from '../../utils/price';
 import { PhoneField } from '../forms/PhoneField';
 import { PriceField } from '../forms/PriceField';
@@ -43,7 +43,13 @@ export function AdForm({ title, ad, onSaved }) {
   const { control, formState } = form;
   const draft = useFormDraft({ name: 'ad', form, filesField: 'photos', isEnabled: !ad });
   const uploads = useUploads();
-  const saveAd = useSaveAd();
+  // Saving continues if the member leaves the screen, so this can run after it has closed.
+  const saveAd = useSaveAd(() => {
+    if (!ad) {
+      draft.clearDraft();
+    }
+    showSuccessToast(t('business:sentForReview'));
+  });
   const { field: category } = useController({
     control,
     name: 'category',
@@ -51,20 +57,12 @@ export function AdForm({ title, ad, onSaved }) {
   });
   const { field: contactMethod } = useController({ control, name: 'contactMethod' });
 
-  function handleSuccess() {
-    if (!ad) {
-      draft.clearDraft();
-    }
-    showSuccessToast(t('business:sentForReview'));
-    onSaved();
-  }
-
   async function submitAd({ photos, price, ...fields }) {
     const photoIds = await uploads.uploadFiles(photos);
     if (photoIds) {
       saveAd.mutate(
         { adId: ad?.id, input: { ...fields, photoIds, price: parsePrice(price) } },
-        { onSuccess: handleSuccess, onError: (error) => setFieldErrors(form, error) },
+        { onSuccess: () => onSaved(), onError: (error) => setFieldErrors(form, error) },
       );
     }
   }
@@ -76,7 +74,7 @@ export function AdForm({ title, ad, onSaved }) {
       isDirty={Boolean(ad) && formState.isDirty}
       isSubmitDisabled={Boolean(ad) && !formState.isDirty}
       isBusy={uploads.isUploading || saveAd.isPending}
-      onSubmit={form.handleSubmit(submitAd)}
+      onSubmit={form.handleSubmit(submitAd, showInvalidFormToast)}
     >
       <PhotoField
         control={control}

@@ -17,13 +17,13 @@ export function MeetCard({ card }) {
       <Picture source={card.photo.url} style={StyleSheet.absoluteFill} />
       <LinearGradient
         colors={[colors.transparent, colors.scrimStrong]}
-        locations={[0, 0.75]}
+        locations={[0, 0.5]}
         style={styles.details}
       >
         <Text
           variant="title"
           color="white"
-          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
         >{`${card.displayName}, ${card.age}`}</Text>
         <Row gap={4}>
           <Icon name="location" size={15} color="white" />

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import * as postsApi from '../../api/posts';
+import { findListedItem } from '../../services/listCache';
 import { OFFLINE_QUERY } from '../../services/offlineCache';
 import { useOptimisticMutation } from '../useOptimisticMutation';
 import { usePagedQuery } from '../usePagedQuery';
@@ -27,6 +28,7 @@ export function usePost(postId) {
   return useQuery({
     queryKey: ['posts', 'detail', postId],
     queryFn: () => postsApi.getPost(postId),
+    initialData: () => findListedItem('posts', postId),
   });
 }
 

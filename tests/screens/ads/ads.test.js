@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildAd } from '../../support/bookingFactories';
 import { buildAccount } from '../../support/factories';
@@ -26,6 +26,16 @@ describe('browsing ads', () => {
     await pressButton('Clear filters');
 
     expect(await screen.findByText('₺9,500')).toBeOnTheScreen();
+  });
+
+  it('opens an ad of the list while offline', async () => {
+    await renderApp({ path: '/ads', responses: { 'GET /ads': buildPage([buildAd()]) } });
+    await screen.findByText('Three-seat sofa');
+    setOffline();
+
+    await pressButton(/Three-seat sofa/);
+
+    expect(await screen.findByText('Two years old.')).toBeOnTheScreen();
   });
 
   it('calls a seller who chose the phone', async () => {
@@ -74,6 +84,16 @@ describe('new ad', () => {
     expect(await screen.findByText(/^Enter an amount such as/)).toBeOnTheScreen();
   });
 
+  it('shows a toast for a missing category, which can be scrolled out of view', async () => {
+    await renderOwnAds([]);
+    await pressButton('New ad');
+    await typeText('Title', 'Walnut bookcase');
+
+    await pressButton('Send for review');
+
+    expect(await screen.findByText('Check the marked fields.')).toBeOnTheScreen();
+  });
+
   it('restores a draft that was written offline', async () => {
     await renderOwnAds([]);
     setOffline();
@@ -83,6 +103,19 @@ describe('new ad', () => {
     await pressButton('New ad');
 
     expect(await screen.findByDisplayValue('Walnut bookcase')).toBeOnTheScreen();
+  });
+
+  it('starts empty after an ad was saved with its form already closed', async () => {
+    let respond;
+    await renderOwnAds([], { 'POST /ads': () => new Promise((resolve) => (respond = resolve)) });
+    await startAd('18.000');
+    await pressButton('Send for review');
+    await pressButton('Back');
+
+    await act(async () => respond(buildAd()));
+    await pressButton('New ad');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
   });
 
   it('starts empty after an ad was sent', async () => {
