@@ -13,6 +13,11 @@ export async function listProviders(request, response) {
   response.json(mapPage(page, (row) => serializeProvider(row, request.language)));
 }
 
+export async function listAllProviders(request, response) {
+  const page = await providerModel.listAllProviders(db, request.query);
+  response.json(mapPage(page, (row) => serializeProvider(row, request.language)));
+}
+
 export async function getProvider(request, response) {
   response.json(
     serializeProviderFields(assertFound(await providerModel.findProvider(db, request.params.id))),

@@ -9,6 +9,10 @@ export async function listChannels(request, response) {
   response.json(await channelModel.listChannels(db, request.query));
 }
 
+export async function listAllChannels(request, response) {
+  response.json(await channelModel.listAllChannels(db, request.query));
+}
+
 export async function getChannel(request, response) {
   response.json(assertFound(await channelModel.findChannel(db, request.params.id)));
 }

@@ -1,5 +1,5 @@
 import { insertRow, insertRows } from '../db.js';
-import { fetchPage, sortOldestFirst } from '../utils/paging.js';
+import { fetchPage, sortNewestFirst, sortOldestFirst } from '../utils/paging.js';
 import { filterBySearchWords, joinSearchWords } from './textFilter.js';
 
 function selectChannels(connection) {
@@ -14,11 +14,17 @@ function selectChannels(connection) {
   );
 }
 
-export function listChannels(connection, { q, cursor, limit, ...filters }) {
-  const query = selectChannels(connection)
-    .where(filters)
-    .modify(filterBySearchWords, 'searchText', q);
-  return fetchPage(query, { cursor, limit }, sortOldestFirst('channels'));
+export function listChannels(connection, { cursor, limit, ...filters }) {
+  return fetchPage(
+    selectChannels(connection).where(filters),
+    { cursor, limit },
+    sortOldestFirst('channels'),
+  );
+}
+
+export function listAllChannels(connection, { q, ...paging }) {
+  const query = selectChannels(connection).modify(filterBySearchWords, 'searchText', q);
+  return fetchPage(query, paging, sortNewestFirst('channels'));
 }
 
 export function findChannel(connection, channelId) {

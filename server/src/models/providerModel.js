@@ -1,15 +1,23 @@
 import { insertRow, insertRows } from '../db.js';
 import { getCity } from '../utils/areas.js';
-import { fetchPage, sortOldestFirst } from '../utils/paging.js';
+import { fetchPage, sortNewestFirst, sortOldestFirst } from '../utils/paging.js';
 import { filterBySearchWords, joinSearchWords } from './textFilter.js';
+
+function selectProviders(connection, q) {
+  return connection('utilityProviders').modify(filterBySearchWords, 'searchText', q);
+}
 
 /** `city` keeps its own providers and the nationwide ones, whose city is null. */
 export function listProviders(connection, { city, q, ...paging }) {
-  const query = connection('utilityProviders').modify(filterBySearchWords, 'searchText', q);
+  const query = selectProviders(connection, q);
   if (city) {
     query.where((condition) => condition.where({ city }).orWhereNull('city'));
   }
   return fetchPage(query, paging, sortOldestFirst('utilityProviders'));
+}
+
+export function listAllProviders(connection, { q, ...paging }) {
+  return fetchPage(selectProviders(connection, q), paging, sortNewestFirst('utilityProviders'));
 }
 
 export function findProvider(connection, providerId) {

@@ -8,7 +8,7 @@ export function addBillRoutes(router) {
   router.put('/bills/reminders/:id', requireOwner('billReminders'), controller.updateReminder);
   router.delete('/bills/reminders/:id', requireOwner('billReminders'), controller.deleteReminder);
 
-  router.get('/moderation/providers', controller.listProviders);
+  router.get('/moderation/providers', controller.listAllProviders);
   router.post('/moderation/providers', controller.createProvider);
   router.get('/moderation/providers/:id', controller.getProvider);
   router.put('/moderation/providers/:id', controller.updateProvider);
