@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { enqueueNotification } from '../server/src/services/notificationService.js';
 import {
   buildImage,
   createListing,
@@ -117,4 +118,26 @@ test('a failed avatar upload succeeds on retry', async ({ page, openApp, databas
   await expect
     .poll(() => database('media').where({ userId: user.id }))
     .toMatchObject([{ width: 2048, referenceCount: 1 }]);
+});
+
+test('a swipe deletes a notification without opening it', async ({ page, openApp, database }) => {
+  const user = await createUser();
+  await database.transaction((transaction) =>
+    enqueueNotification(transaction, {
+      userId: user.id,
+      topic: 'account',
+      type: 'accountRestored',
+      link: '/legal/terms',
+    }),
+  );
+  await openApp('/notifications', user);
+  const card = getButton(page, /^Your Turkuaz account was restored/);
+  await card.hover();
+
+  await page.mouse.down();
+  await page.mouse.move(20, (await card.boundingBox()).y + 30, { steps: 12 });
+  await page.mouse.up();
+  await getButton(page, 'Delete').click();
+
+  await expect(getText(page, 'You’re all caught up')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { useLinkTo } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -7,6 +8,8 @@ import {
   useDeleteNotification,
   useMarkNotificationRead,
 } from '../../hooks/notifications/useNotifications';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { showActions } from '../../modals/ActionsModal';
 import { createThemedStyles, radii } from '../../theme';
 import { formatTimeAgo } from '../../utils/dates';
 import { Card, Column, IconTile, Text, Touchable, WriteButton } from '../ui';
@@ -17,6 +20,8 @@ export function NotificationCard({ notification }) {
   const linkTo = useLinkTo();
   const markRead = useMarkNotificationRead();
   const deletion = useDeleteNotification();
+  const isOffline = useIsOffline();
+  const [isSwiped, setIsSwiped] = useState(false);
   const deleteNotification = () => deletion.mutate(notification.id);
 
   function openNotification() {
@@ -24,9 +29,22 @@ export function NotificationCard({ notification }) {
     linkTo(notification.link);
   }
 
+  function showMenu() {
+    const deleteAction = {
+      icon: 'trash',
+      label: t('delete'),
+      isDestructive: true,
+      disabled: isOffline,
+      onPress: deleteNotification,
+    };
+    showActions({ title: notification.title, actions: [deleteAction] });
+  }
+
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={() => (
         <WriteButton
           variant="danger"
@@ -44,7 +62,8 @@ export function NotificationCard({ notification }) {
           accessibilityActions={[{ name: 'delete', label: t('delete') }]}
           onAccessibilityAction={deleteNotification}
           style={styles.content}
-          onPress={openNotification}
+          onPress={isSwiped ? undefined : openNotification}
+          onLongPress={isSwiped ? undefined : showMenu}
         >
           <IconTile {...NOTIFICATION_TOPICS[notification.topic]} />
           <Column fill gap={2}>
