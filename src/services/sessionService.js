@@ -1,5 +1,6 @@
 import { setCredentials } from '../api/client';
 import i18n from '../locales/i18n';
+import { dismissModals } from '../stores/modalStore';
 import { resetMemberStores } from '../stores/persistedStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { openOfflineCache } from './offlineCache';
@@ -13,6 +14,7 @@ const TOKEN_KEY = 'sessionToken';
 export async function clearSession(device) {
   setCredentials(null);
   disconnectRealtime();
+  dismissModals();
   resetMemberStores();
   queryClient.resetQueries();
   await device.secureStore.removeItem(TOKEN_KEY);

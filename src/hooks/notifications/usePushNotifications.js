@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { setPushToken } from '../../api/account';
 import { useDevice } from '../../contexts/DeviceContext';
 import { refreshQueries } from '../../services/queryClient';
+import { dismissModals } from '../../stores/modalStore';
 import { createMemberStore } from '../../stores/persistedStore';
 import { useMember } from '../../stores/sessionStore';
 import { useIsOffline } from '../useIsOffline';
@@ -35,7 +36,14 @@ export function usePushNotifications() {
     meta: { isSilent: true },
   });
 
-  useEffect(() => notifications.onOpen(linkTo), [notifications, linkTo]);
+  useEffect(
+    () =>
+      notifications.onOpen((link) => {
+        dismissModals();
+        linkTo(link);
+      }),
+    [notifications, linkTo],
+  );
 
   // `hasPermission` repeats the registration after the user allows notifications in the settings.
   useEffect(() => {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { useModalStore } from '../../../src/stores/modalStore';
 import { buildAccount } from '../../support/factories';
 import { buildRefusal, NETWORK_FAILURE } from '../../support/mockApi';
 import { pressButton, renderApp, typeText } from '../../support/renderApp';
@@ -114,6 +115,18 @@ describe('revoked session', () => {
     await renderRevokedSession();
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('closes an open sheet', async () => {
+    await renderApp({
+      user: buildAccount(),
+      responses: { 'GET /cities': buildRefusal(401, 'Sign in.') },
+    });
+
+    await pressButton(/^Change city/);
+
+    await screen.findByText(/You’ve been signed out/);
+    expect(useModalStore.getState().modals).toEqual([]);
   });
 
   it('tells the member that they were signed out', async () => {

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { io } from 'socket.io-client';
 import { buildAccount, buildListing } from '../../support/factories';
 import { buildPage } from '../../support/mockApi';
@@ -36,6 +36,29 @@ describe('notifications', () => {
     act(() => openLink(NOTIFICATION.link));
 
     expect(await screen.findByText('Meze and fish.')).toBeOnTheScreen();
+  });
+
+  it('closes an open sheet when a system notification is tapped', async () => {
+    const { adapters } = await renderApp({ user: buildAccount(), responses });
+    await pressButton(/^Change city/);
+    const [openLink] = adapters.notifications.onOpen.mock.lastCall;
+
+    await act(async () => openLink(NOTIFICATION.link));
+
+    expect(await screen.findByText('Meze and fish.')).toBeOnTheScreen();
+  });
+
+  it('deletes a notification from its long-press menu', async () => {
+    const { listRequests } = await renderApp({
+      path: '/notifications',
+      user: buildAccount(),
+      responses,
+    });
+    fireEvent(await screen.findByRole('button', { name: /Lodos was updated/ }), 'longPress');
+
+    await pressButton('Delete');
+
+    expect(listRequests('DELETE /notifications/5')).toHaveLength(1);
   });
 
   it('registers the push token of a member', async () => {

@@ -1,8 +1,8 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { NOTIFICATION_TOPICS } from '../../../src/constants/notificationTopics';
 import { buildAccount } from '../../support/factories';
 import { createMockAdapters } from '../../support/mockAdapters';
+import { changeAppState } from '../../support/phoneEvents';
 import { pressButton, renderApp } from '../../support/renderApp';
 
 const SETTINGS = {
@@ -40,8 +40,6 @@ function createPermissionAdapters(permission) {
     pushService: { register: async () => 'device-1', onMessage: jest.fn() },
   };
 }
-
-afterEach(() => focusManager.setFocused(undefined));
 
 describe('notification settings', () => {
   it('disables SMS for a member with no phone number', async () => {
@@ -83,9 +81,9 @@ describe('notification settings', () => {
     });
     await screen.findByText('Push is off on this phone');
 
-    await act(async () => focusManager.setFocused(false));
+    await changeAppState('background');
     permission.isGranted = true;
-    await act(async () => focusManager.setFocused(true));
+    await changeAppState('active');
 
     await waitFor(() => expect(listRequests('PUT /me/push-token')).toHaveLength(1));
   });
