@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useEventDates, useEvents } from '../../hooks/events/useEvents';
+import { invalidateResource } from '../../services/queryClient';
 import { formatDate, getTurkeyDate } from '../../utils/dates';
 import { Card, Column, HeadedList, MonthCalendar, SkeletonList, Text } from '../ui';
 import { EventCard } from './EventCard';
@@ -17,7 +19,7 @@ function EventMonth({ city, date, onSelectDate }) {
   };
   return (
     <Column gap={14}>
-      <Card isPadded={false}>
+      <Card isPadded={false} style={styles.calendar}>
         <MonthCalendar
           initialDate={date}
           minDate={today}
@@ -35,9 +37,12 @@ function EventMonth({ city, date, onSelectDate }) {
 
 export function EventCalendar({ city }) {
   const [date, setDate] = useState(getTurkeyDate);
+  // A refresh also covers the calendar's dots and the upcoming events.
+  const query = { ...useEvents({ city, date }), refetch: () => invalidateResource('events') };
+
   return (
     <HeadedList
-      query={useEvents({ city, date })}
+      query={query}
       header={<EventMonth city={city} date={date} onSelectDate={setDate} />}
       renderItem={(event) => (
         <EventCard event={event} showsDate={getTurkeyDate(event.startsAt) !== date} />
@@ -47,3 +52,7 @@ export function EventCalendar({ city }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  calendar: { paddingBottom: 8 },
+});

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildEvent } from '../../support/guideFactories';
-import { buildPage } from '../../support/mockApi';
+import { buildPage, buildRefusal } from '../../support/mockApi';
 import { pressButton, renderApp } from '../../support/renderApp';
 
 describe('events', () => {
@@ -32,6 +32,18 @@ describe('events', () => {
     expect(adapters.shareText).toHaveBeenCalledWith(
       expect.stringMatching(/20:00–22:00.*turkuaz:\/\/events\/40/s),
     );
+  });
+
+  it('fetches the calendar’s dates again on retry', async () => {
+    const refusal = buildRefusal(429, 'Try again later.');
+    const { listRequests } = await renderApp({
+      path: '/events',
+      responses: { 'GET /events': refusal, 'GET /events/dates': refusal },
+    });
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(listRequests('GET /events/dates')).toHaveLength(2));
   });
 
   it('offers upcoming events on a day with none', async () => {
