@@ -41,7 +41,7 @@ export function FaqScreen() {
         <QuestionAnswers q={q} />
       ) : (
         <PagedList
-          key={segments.value}
+          key={query.data?.[0]?.articles[0].id}
           query={query}
           renderItem={({ id, articles }) => (
             <Section title={t(`topics.${id}`)}>

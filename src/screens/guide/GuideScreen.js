@@ -46,7 +46,7 @@ export function GuideScreen({ navigation }) {
       headerContent={<SegmentedControl isInHeader {...segments} />}
     >
       <HeadedList
-        key={segments.value}
+        key={featuredArticle?.id}
         query={query}
         header={
           <Column gap={12}>
