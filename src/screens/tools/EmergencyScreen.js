@@ -60,8 +60,8 @@ export function EmergencyScreen() {
             onPress={() => openWebPage(ASSEMBLY_AREA_URL)}
           />
         </RowGroup>
-        <PhoneLineSection group="helplines" />
         <NearestCare />
+        <PhoneLineSection group="helplines" />
         <PhoneLineSection group="faults" />
         {i18n.language !== 'tr' && (
           <Section title={t('emergency.phrasesTitle')}>
