@@ -5,11 +5,13 @@ import { declareScreen, getListingPath, signInSampleUser, test } from './support
 
 declareScreen('profile', { path: '/profile', login: 'member' });
 declareScreen('profile-owner', { path: '/profile', login: 'owner' });
+declareScreen('profile-moderator', { path: '/profile', login: 'moderator' });
 declareScreen('profile-guest', { path: '/profile' });
 declareScreen('profile-edit', { path: '/profile/edit', login: 'member' });
 declareScreen('profile-add-contact', { path: '/profile/contacts/phone', login: 'deniz' });
 declareScreen('preferences', { path: '/preferences' });
 declareScreen('about', { path: '/about' });
+declareScreen('legal-terms', { path: '/legal/terms' });
 declareScreen('legal-privacy', { path: '/legal/privacy' });
 declareScreen('notifications', { path: '/notifications', login: 'member', hasStates: true });
 declareScreen('notifications-guest', { path: '/notifications' });

@@ -10,8 +10,13 @@ declareScreen('moderation-reports', {
 declareScreen('moderation-suspensions', {
   path: '/moderation?queue=suspensions',
   login: 'moderator',
+  hasStates: true,
 });
-declareScreen('moderation-log', { path: '/moderation?queue=log', login: 'moderator' });
+declareScreen('moderation-log', {
+  path: '/moderation?queue=log',
+  login: 'moderator',
+  hasStates: true,
+});
 
 test('deletion confirmation', async ({ page, openApp, captureScreen, t }) => {
   await openApp('/profile/data', await signInSampleUser('member'));
