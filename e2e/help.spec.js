@@ -1,9 +1,11 @@
+import { createTicket } from '../server/src/services/ticketService.js';
 import { buildImage, createUser } from '../server/tests/support/factories.js';
 import {
   chooseFromLibrary,
   expect,
   getButton,
   getField,
+  getTab,
   getText,
   test,
 } from './support/fixtures.js';
@@ -43,4 +45,29 @@ test('a ticket with a screenshot gets a reply and is closed', async ({
   await getButton(queue.getByRole('dialog'), 'Close ticket').click();
   await getButton(page, 'Back').click();
   await expect(getButton(page, /^Wrong pin.*Closed/)).toBeVisible();
+});
+
+test('a double tap opens one ticket', async ({ page, openApp, database }) => {
+  const user = await createUser();
+  await openApp('/tickets/new', user);
+  await getField(page, 'Subject').fill('Double charge');
+  await getField(page, 'How can we help?').fill('The hotel charged me twice.');
+
+  await getButton(page, 'Send').dblclick();
+
+  await expect(getField(page, 'Your reply')).toBeVisible();
+  expect(await database('tickets').where({ userId: user.id })).toHaveLength(1);
+});
+
+test('a new ticket appears in the open moderation queue', async ({ page, openApp }) => {
+  await openApp('/moderation?queue=tickets', await createUser({ role: 'moderator' }));
+  await expect(getTab(page, 'Open')).toBeVisible();
+
+  await createTicket({
+    userId: (await createUser()).id,
+    subject: 'Lost voucher',
+    text: 'Where is my voucher?',
+  });
+
+  await expect(getButton(page, /^Lost voucher/)).toBeVisible();
 });

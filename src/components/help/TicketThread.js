@@ -4,7 +4,7 @@ import { TicketMessage } from './TicketMessage';
 export function TicketThread({ ticket }) {
   return (
     <Column gap={12}>
-      <Row>
+      <Row align="flex-start">
         <Column fill>
           <Text role="heading" variant="section">
             {ticket.subject}

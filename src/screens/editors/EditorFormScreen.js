@@ -11,8 +11,8 @@ import {
 } from '../../hooks/editors/useEditorItems';
 import { convertToFormFile, useUploads } from '../../hooks/media/useUploads';
 import { useDeleteAction } from '../../hooks/useDeleteAction';
-import { showErrorToast, showSuccessToast } from '../../services/toast';
-import { setFieldErrors } from '../../utils/forms';
+import { showSuccessToast } from '../../services/toast';
+import { setFieldErrors, showInvalidFormToast } from '../../utils/forms';
 
 function EditorForm({ resource, itemId, item = {} }) {
   const { t } = useTranslation('tools');
@@ -67,7 +67,7 @@ function EditorForm({ resource, itemId, item = {} }) {
       submitLabel={t(itemId ? 'common:save' : 'editors.publish')}
       isDirty={form.formState.isDirty}
       isBusy={uploads.isUploading || saveMutation.isPending || deleteMutation.isPending}
-      onSubmit={form.handleSubmit(submitItem, () => showErrorToast(t('editors.invalid')))}
+      onSubmit={form.handleSubmit(submitItem, showInvalidFormToast)}
     >
       <Fields form={form} uploads={uploads} />
     </FormScreen>

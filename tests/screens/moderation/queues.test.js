@@ -1,9 +1,9 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { POLL_INTERVAL_MS } from '../../../src/hooks/moderation/useQueuePolling';
 import { buildAccount } from '../../support/factories';
 import { buildTicket } from '../../support/guideFactories';
 import { buildPage } from '../../support/mockApi';
+import { changeAppState } from '../../support/phoneEvents';
 import { pressButton, renderApp } from '../../support/renderApp';
 
 function renderAsModerator(path, responses) {
@@ -28,7 +28,7 @@ function advancePollInterval() {
 }
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => focusManager.setFocused(undefined));
+afterEach(() => changeAppState('active'));
 
 describe('moderation queues', () => {
   it('shows a new item without a refresh', async () => {
@@ -65,7 +65,7 @@ describe('moderation queues', () => {
   });
 
   it.each([
-    ['the app is in the background', () => act(async () => focusManager.setFocused(false))],
+    ['the app is in the background', () => changeAppState('background')],
     ['another screen is focused', () => pressButton('Editors')],
   ])('stops polling while %s', async (_condition, leaveScreen) => {
     const { listRequests } = await renderAsModerator('/moderation?queue=tickets');
