@@ -44,8 +44,13 @@ async function sendNotification({ notificationId, channel }) {
     return;
   }
   const { title, body, link } = serializeNotification(notification, notification.language);
-  for (const to of await listAddresses(channel, notification)) {
-    await sender.send({ to, title, body, link });
+  const addresses = await listAddresses(channel, notification);
+  const results = await Promise.allSettled(
+    addresses.map((to) => sender.send({ to, title, body, link })),
+  );
+  // A retry goes to every address, so it would repeat a push that one device has received.
+  if (results.length > 0 && results.every(({ status }) => status === 'rejected')) {
+    throw results[0].reason;
   }
 }
 

@@ -4,7 +4,8 @@ import { createEmailSender } from '../../src/senders/emailSender.js';
 import { setSenders } from '../../src/senders/registry.js';
 import { enqueueNotification } from '../../src/services/notificationService.js';
 import { deliverOutbox } from '../../src/services/outboxService.js';
-import { connectSocket, listNotifications, waitForEvent } from '../support/api.js';
+import { createSession } from '../../src/services/sessionService.js';
+import { connectSocket, createClient, listNotifications, waitForEvent } from '../support/api.js';
 import { advanceTime } from '../support/clock.js';
 import { createBlock } from '../support/factories.js';
 import { createMember } from '../support/members.js';
@@ -91,6 +92,27 @@ describe('delivery', () => {
     await deliverOutbox();
 
     expect(receivedMails).toMatchObject([{ subject: 'Lodos was updated' }]);
+  });
+
+  it('sends one push to a device although another device’s token is refused', async () => {
+    const member = await createMember();
+    const secondApi = createClient(await createSession(db, member.id));
+    await member.api.put('/me/push-token').send({ pushToken: 'device-1' });
+    await secondApi.put('/me/push-token').send({ pushToken: 'device-2' });
+    setSenders({
+      push: {
+        send: (message) =>
+          message.to === 'device-2'
+            ? Promise.reject(new Error('Unregistered token'))
+            : fakeSenders.push.send(message),
+      },
+    });
+    await notifyUser(member, { topic: 'messages' });
+
+    await deliverOutbox();
+    advanceTime(1, 'minute');
+
+    expect(await deliverMessages()).toMatchObject([{ to: 'device-1' }]);
   });
 
   it('keeps HTML and a line break in a name as text', async () => {
