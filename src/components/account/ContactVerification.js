@@ -5,6 +5,9 @@ import { Button, Icon, SegmentedControl, TextField } from '../ui';
 import { CodeStep } from './CodeStep';
 import { StepHeading } from './StepHeading';
 
+/** The scroll offset that keeps the button below the focused field above the keyboard. */
+export const FOCUSED_FIELD_OFFSET = 190;
+
 const INPUTS = {
   phone: { icon: 'call-outline', inputMode: 'tel', autoComplete: 'tel' },
   email: { icon: 'mail-outline', inputMode: 'email', autoComplete: 'email' },

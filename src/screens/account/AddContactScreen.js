@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ContactVerification } from '../../components/account/ContactVerification';
-import { Screen, ScrollContent } from '../../components/ui';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  ContactVerification,
+  FOCUSED_FIELD_OFFSET,
+} from '../../components/account/ContactVerification';
+import { Screen } from '../../components/ui';
 import { useAddContact } from '../../hooks/account/useAccount';
 import { showSuccessToast } from '../../services/toast';
 import { useMember } from '../../stores/sessionStore';
@@ -18,7 +23,11 @@ export function AddContactScreen({ navigation, route }) {
 
   return (
     <Screen title={t('profile.contacts')}>
-      <ScrollContent>
+      <KeyboardAwareScrollView
+        bottomOffset={FOCUSED_FIELD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <ContactVerification
           title={t(`contact.${contactType}.label`)}
           message={
@@ -30,7 +39,11 @@ export function AddContactScreen({ navigation, route }) {
           verification={useAddContact()}
           onVerified={handleVerified}
         />
-      </ScrollContent>
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 16, padding: 16 },
+});

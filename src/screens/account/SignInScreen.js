@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ContactVerification } from '../../components/account/ContactVerification';
+import {
+  ContactVerification,
+  FOCUSED_FIELD_OFFSET,
+} from '../../components/account/ContactVerification';
 import { LegalConsent } from '../../components/account/LegalConsent';
 import { ProfileStep } from '../../components/account/ProfileStep';
 import { BackButton, Column, Picture, ScreenStatusBar } from '../../components/ui';
 import { ARTWORK } from '../../constants/artwork';
 import { useContactTypes, useSignIn } from '../../hooks/account/useAccount';
 import { takePendingAction } from '../../hooks/useWriteGuard';
-import { useSessionStore } from '../../stores/sessionStore';
+import { getMember, useSessionStore } from '../../stores/sessionStore';
 import { createThemedStyles, radii } from '../../theme';
-
-// Keeps the button below the focused field above the keyboard.
-const FOCUSED_FIELD_OFFSET = 190;
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation('account');
@@ -25,6 +25,13 @@ export function SignInScreen({ navigation }) {
   const [needsProfile, setNeedsProfile] = useState(
     useSessionStore((state) => state.user?.displayName === ''),
   );
+
+  // A deep link can open this screen for a member, whose data a second sign-in would inherit.
+  useEffect(() => {
+    if (getMember()) {
+      navigation.goBack();
+    }
+  }, [navigation]);
 
   // Closing the screen without signing in drops the action that opened it.
   useEffect(() => navigation.addListener('beforeRemove', takePendingAction), [navigation]);

@@ -54,6 +54,12 @@ describe('sign-in', () => {
     expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('0532 000 11 22');
   });
 
+  it('closes for a member who opens it by a deep link', async () => {
+    await renderApp({ path: '/sign-in', user: buildAccount() });
+
+    expect(await screen.findByRole('button', { name: /^Change city/ })).toBeOnTheScreen();
+  });
+
   it('offers only e-mail if the server has no SMS sender', async () => {
     await renderApp({ path: '/sign-in', responses: { 'GET /config': { senders: ['email'] } } });
 
