@@ -10,6 +10,7 @@ export { default as channels } from './channels.json';
 export { default as chat } from './chat.json';
 export { default as cities } from './cities.json';
 export { default as common } from './common.json';
+export { default as editors } from './editors.json';
 export { default as events } from './events.json';
 export { default as favorites } from './favorites.json';
 export { default as feed } from './feed.json';

@@ -9,4 +9,4 @@ export const editorRoutes = [
   { name: 'Editors', path: 'editors', component: EditorsScreen },
   { name: 'EditorList', path: RESOURCE_PATH, component: EditorListScreen },
   { name: 'EditorForm', path: `${RESOURCE_PATH}/form/:itemId?`, component: EditorFormScreen },
-].map((route) => ({ ...route, access: 'moderator', titleKey: 'tools:editors.title' }));
+].map((route) => ({ ...route, access: 'moderator', titleKey: 'editors:title' }));

@@ -15,7 +15,7 @@ import { showSuccessToast } from '../../services/toast';
 import { setFieldErrors, showInvalidFormToast } from '../../utils/forms';
 
 function EditorForm({ resource, itemId, item = {} }) {
-  const { t } = useTranslation('tools');
+  const { t } = useTranslation('editors');
   const navigation = useNavigation();
   const { Fields, convertToForm, convertToInput } = EDITORS[resource];
   const area = useArea();
@@ -35,16 +35,15 @@ function EditorForm({ resource, itemId, item = {} }) {
   }
 
   const { label, disabled, onPress } = useDeleteAction({
-    title: t('editors.deleteTitle', { name: item.title ?? item.name }),
-    onDelete: () =>
-      deleteMutation.mutate(itemId, { onSuccess: () => closeForm('editors.deleted') }),
+    title: t('deleteTitle', { name: item.title ?? item.name }),
+    onDelete: () => deleteMutation.mutate(itemId, { onSuccess: () => closeForm('deleted') }),
   });
 
   async function submitItem({ photos, ...values }) {
     const photoIds = await uploads.uploadFiles(photos);
     if (photoIds) {
       saveMutation.mutate(convertToInput(values, photoIds[0] ?? null), {
-        onSuccess: () => closeForm('editors.saved'),
+        onSuccess: () => closeForm('saved'),
         onError: (error) => setFieldErrors(form, error),
       });
     }
@@ -52,7 +51,7 @@ function EditorForm({ resource, itemId, item = {} }) {
 
   return (
     <FormScreen
-      title={t(itemId ? 'common:edit' : `editors.${resource}.new`)}
+      title={t(itemId ? 'common:edit' : `${resource}.new`)}
       actions={
         itemId && (
           <IconButton
@@ -64,7 +63,7 @@ function EditorForm({ resource, itemId, item = {} }) {
           />
         )
       }
-      submitLabel={t(itemId ? 'common:save' : 'editors.publish')}
+      submitLabel={t(itemId ? 'common:save' : 'publish')}
       isDirty={form.formState.isDirty}
       isBusy={uploads.isUploading || saveMutation.isPending || deleteMutation.isPending}
       onSubmit={form.handleSubmit(submitItem, showInvalidFormToast)}

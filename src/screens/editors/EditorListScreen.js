@@ -14,14 +14,14 @@ import { useEditorItems } from '../../hooks/editors/useEditorItems';
 import { useSearchText } from '../../hooks/useSearchText';
 
 export function EditorListScreen({ navigation, route }) {
-  const { t } = useTranslation('tools');
+  const { t } = useTranslation('editors');
   const { resource } = route.params;
   const { text, setText, q } = useSearchText();
   const openForm = (itemId) => navigation.navigate('EditorForm', { resource, itemId });
 
   return (
     <Screen
-      title={t(`editors.${resource}.title`)}
+      title={t(`${resource}.title`)}
       headerContent={
         <SearchField placeholder={t('common:search')} value={text} onChangeText={setText} />
       }
@@ -34,12 +34,12 @@ export function EditorListScreen({ navigation, route }) {
             <ListRow {...EDITORS[resource].describeItem(item)} onPress={() => openForm(item.id)} />
           </Card>
         )}
-        empty={<EmptyState title={t('common:nothingFound')} message={t('editors.empty')} />}
+        empty={<EmptyState title={t('common:nothingFound')} message={t('empty')} />}
       />
       <FloatingButton
         as={WriteButton}
         icon="add"
-        label={t(`editors.${resource}.new`)}
+        label={t(`${resource}.new`)}
         onPress={() => openForm()}
       />
     </Screen>

@@ -4,7 +4,7 @@ import { ListRow, Notice, RowGroup, Screen, ScrollContent } from '../../componen
 import { accents } from '../../theme';
 
 export function EditorsScreen({ navigation }) {
-  const { t } = useTranslation('tools', { keyPrefix: 'editors' });
+  const { t } = useTranslation('editors');
   return (
     <Screen title={t('title')}>
       <ScrollContent>
