@@ -1,4 +1,4 @@
-import { createTicket } from '../server/src/services/ticketService.js';
+import { createTicket, replyAsMember } from '../server/src/services/ticketService.js';
 import { buildImage, createUser } from '../server/tests/support/factories.js';
 import {
   chooseFromLibrary,
@@ -70,4 +70,20 @@ test('a new ticket appears in the open moderation queue', async ({ page, openApp
   });
 
   await expect(getButton(page, /^Lost voucher/)).toBeVisible();
+});
+
+test('a long ticket opens at its latest reply', async ({ page, openApp }) => {
+  const user = await createUser();
+  const ticketId = await createTicket({
+    userId: user.id,
+    subject: 'Many details',
+    text: 'The first message.',
+  });
+  for (let number = 1; number <= 12; number += 1) {
+    await replyAsMember({ ticketId, userId: user.id, text: `Detail ${number}` });
+  }
+
+  await openApp(`/tickets/${ticketId}`, user);
+
+  await expect(getText(page, 'Detail 12')).toBeInViewport();
 });

@@ -14,7 +14,7 @@ export function TicketCard({ ticket, showsAuthor = false, onPress }) {
             {ticket.subject}
           </Text>
           <Text variant="caption" color="textMuted">
-            {joinDetails(showsAuthor && displayName, formatTimeAgo(ticket.updatedAt))}
+            {joinDetails(formatTimeAgo(ticket.updatedAt), showsAuthor && displayName)}
           </Text>
         </Column>
         {!showsAuthor && <StatusBadge namespace="help" status={ticket.status} />}

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../constants/limits';
@@ -8,6 +9,7 @@ import { TicketThread } from './TicketThread';
 
 export function TicketReplyForm({ title, ticket, viewerRole }) {
   const { t } = useTranslation('help');
+  const scrollRef = useRef(null);
   const replyMutation = useReplyToTicket(viewerRole, ticket.id);
   const closeMutation = useCloseTicket(viewerRole, ticket.id);
   const { control, handleSubmit, reset, formState } = useForm({ defaultValues: { text: '' } });
@@ -24,13 +26,14 @@ export function TicketReplyForm({ title, ticket, viewerRole }) {
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       title={title}
       submitLabel={t('sendReply')}
       isDirty={formState.isDirty}
       isBusy={replyMutation.isPending}
       onSubmit={handleSubmit(submitReply)}
     >
-      <TicketThread ticket={ticket} />
+      <TicketThread ticket={ticket} onLastReplyLayout={(y) => scrollRef.current?.scrollTo({ y })} />
       <FormTextField
         control={control}
         name="text"

@@ -1,7 +1,11 @@
+import { View } from 'react-native';
 import { Column, Row, StatusBadge, Text } from '../ui';
 import { TicketMessage } from './TicketMessage';
 
-export function TicketThread({ ticket }) {
+/** `onLastReplyLayout` receives the vertical offset of the latest reply. */
+export function TicketThread({ ticket, onLastReplyLayout }) {
+  const lastReply = ticket.messages.slice(1).at(-1);
+
   return (
     <Column gap={12}>
       <Row align="flex-start">
@@ -13,7 +17,14 @@ export function TicketThread({ ticket }) {
         <StatusBadge namespace="help" status={ticket.status} />
       </Row>
       {ticket.messages.map((message) => (
-        <TicketMessage key={message.id} message={message} author={ticket.author} />
+        <View
+          key={message.id}
+          onLayout={({ nativeEvent }) =>
+            message === lastReply && onLastReplyLayout?.(nativeEvent.layout.y)
+          }
+        >
+          <TicketMessage message={message} author={ticket.author} />
+        </View>
       ))}
     </Column>
   );
