@@ -58,6 +58,19 @@ test('Acceptance check 6: channel rule', async ({ page, openApp }) => {
   await expect(pushSwitch).toBeChecked();
 });
 
+test('a verified phone number enables the SMS toggles', async ({ page, openApp }) => {
+  const smsSwitch = page.getByRole('switch', { name: 'Favorites: SMS' });
+  await openApp('/notifications/settings', await createUser());
+  await expect(smsSwitch).toBeDisabled();
+
+  await getButton(page, /^Add a phone number/).click();
+  await getField(page, 'Phone number').fill('0 (532) 000 11 99');
+  await getButton(page, 'Send code').click();
+  await getField(page, 'Six-digit code').fill(await readSignInCode(page, '+905320001199'));
+
+  await expect(smsSwitch).toBeEnabled();
+});
+
 test('a change to a favorite listing shows a badge and sends a push', async ({ page, openApp }) => {
   const listing = await createListing({ name: 'Poyraz Kahvesi' });
   await openApp(`/listings/${listing.id}`, await createUser());

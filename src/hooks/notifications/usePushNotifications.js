@@ -32,6 +32,7 @@ export function usePushNotifications() {
   const canReceivePushes = Boolean(useMember() && pushService);
   const { mutate: register } = useMutation({
     mutationFn: registerDevice,
+    scope: { id: 'pushRegistration' },
     retry: 3,
     meta: { isSilent: true },
   });
