@@ -66,7 +66,9 @@ for (const [resource, itemName] of [
   test(`${resource} editor`, async ({ page, openApp, captureScreen }) => {
     await openApp(`/editors/${resource}`, await signInSampleUser('moderator'));
     await captureScreen(`editors-${resource}`);
+    const searchResponse = page.waitForResponse(/[?&]q=/);
     await page.getByRole('searchbox').fill(itemName);
+    await searchResponse;
     await getButton(page, new RegExp(`^${itemName}`))
       .first()
       .click();

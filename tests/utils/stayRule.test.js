@@ -12,8 +12,8 @@ function countUsedDays(calendar, dayIndex) {
   return calendar.slice(Math.max(0, dayIndex - 179), dayIndex + 1).filter(Boolean).length;
 }
 
-/** Marks every day from `dayIndex` on as spent in Turkey, and counts up to the first unlawful one. */
-function countLawfulDays(calendar, dayIndex) {
+/** Marks every day from `dayIndex` on as spent in Turkey, and counts the days within the limit. */
+function countAllowedDays(calendar, dayIndex) {
   const plannedCalendar = calendar.map((isPresent, index) => isPresent || index >= dayIndex);
   return (
     plannedCalendar.findIndex(
@@ -40,7 +40,7 @@ describe('calculateStay', () => {
           entryDate: getDate(start),
           exitDate: getDate(start + length - 1),
         }));
-        const availableDayCount = countLawfulDays(calendar, dayIndex);
+        const availableDayCount = countAllowedDays(calendar, dayIndex);
         const overstayIndex = calendar.findIndex(
           (isPresent, index) => isPresent && countUsedDays(calendar, index) > 90,
         );

@@ -7,7 +7,7 @@ import { addLinkedListings } from './articleService.js';
 const LISTINGS_PER_CATEGORY = 40;
 const NEWS_COUNT = 20;
 
-async function listLeadingListings(city) {
+async function listTopCityListings(city) {
   const listings = [];
   for (const category of Object.keys(SUBCATEGORIES)) {
     listings.push(...(await listTopListings(db, { city, category }, LISTINGS_PER_CATEGORY)));
@@ -19,6 +19,6 @@ async function listLeadingListings(city) {
 export async function getCityPack(city, language) {
   return {
     articles: await addLinkedListings(await listFullArticles(db, language, NEWS_COUNT)),
-    listings: await listLeadingListings(city),
+    listings: await listTopCityListings(city),
   };
 }

@@ -114,6 +114,25 @@ describe('code requests', () => {
     expect(sentMessages).toHaveLength(1);
   });
 
+  it('answers alike whether or not an account exists', async () => {
+    const { email } = await createMember();
+
+    const responses = [await requestCode({ email }), await requestCode()];
+
+    expect(responses.map(({ body }) => body)).toEqual([
+      { contact: email, resendAfterSeconds: 60 },
+      { contact: EMAIL_CONTACT.email, resendAfterSeconds: 60 },
+    ]);
+  });
+
+  it('allows a new request at once if the code could not be sent', async () => {
+    setSenders({ email: { send: () => Promise.reject(new Error('SMTP connection refused')) } });
+    await requestCode().expect(503);
+    setSenders(fakeSenders);
+
+    expect((await requestCode()).status).toBe(200);
+  });
+
   it('sends a new code after 60 seconds', async () => {
     await requestCode();
     advanceTime(60, 'second');

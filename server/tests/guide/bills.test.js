@@ -81,7 +81,7 @@ describe('bill reminders', () => {
     expect((await postReminder(await createMember(), { dueDay })).status).toBe(400);
   });
 
-  it('keeps a reminder from other members', async () => {
+  it('hides a reminder from other members', async () => {
     const { body } = await postReminder(await createMember());
     const otherMember = await createMember();
     const path = `/bills/reminders/${body.id}`;

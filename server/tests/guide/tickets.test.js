@@ -1,7 +1,7 @@
 import { countBy, range } from 'lodash-es';
 import { describe, expect, it } from 'vitest';
 import { db } from '../../src/db.js';
-import { deleteUserData, exportUserData } from '../../src/services/accountData/guideData.js';
+import { insertTicketMessage } from '../../src/models/ticketModel.js';
 import { listNotifications } from '../support/api.js';
 import { fetchAllPages } from '../support/catalog.js';
 import { createPhoto } from '../support/factories.js';
@@ -44,7 +44,7 @@ describe('tickets', () => {
     ]);
   });
 
-  it('queues the longest waiting ticket first', async () => {
+  it('lists the oldest open ticket first', async () => {
     const { ticket: firstTicket } = await openTicket();
     const { ticket: secondTicket, moderator } = await openTicket();
 
@@ -71,7 +71,7 @@ describe('tickets', () => {
     expect(await db('moderationActions').orderBy('id').pluck('action')).toEqual(['reply', 'close']);
   });
 
-  it('keeps a ticket from other members', async () => {
+  it('hides a ticket from other members', async () => {
     const { path } = await openTicket();
     const { api } = await createMember();
 
@@ -100,10 +100,25 @@ describe('tickets', () => {
     expect(countBy(responses, 'status')).toEqual({ 201: 10, 409: 2 });
   });
 
+  it('refuses a 101st message', async () => {
+    const { member, ticket, path } = await openTicket();
+    for (const index of range(99)) {
+      await insertTicketMessage(db, {
+        ticketId: ticket.id,
+        senderRole: 'member',
+        text: `${index}`,
+      });
+    }
+
+    const response = await member.api.post(`${path}/messages`).send({ text: 'One more thing.' });
+
+    expect(response.body.error.code).toBe('ticketFull');
+  });
+
   it('exports a member’s tickets with their messages', async () => {
     const { member } = await openTicket();
 
-    expect((await exportUserData(db, member.id)).tickets).toMatchObject([
+    expect((await member.api.get('/me/export')).body.tickets).toMatchObject([
       { messages: [{ text: TICKET.text }] },
     ]);
   });
@@ -111,7 +126,7 @@ describe('tickets', () => {
   it('releases screenshots when the account is deleted', async () => {
     const { member } = await openTicket({ hasScreenshot: true });
 
-    await db.transaction((transaction) => deleteUserData(transaction, member.id));
+    await member.api.delete('/me').expect(204);
 
     expect(await db('media')).toEqual([]);
   });

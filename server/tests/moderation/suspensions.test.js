@@ -3,7 +3,7 @@ import { connectSocket, guestApi, waitForEvent } from '../support/api.js';
 import { fetchAllPages } from '../support/catalog.js';
 import { advanceTime } from '../support/clock.js';
 import { createMember, createModerator } from '../support/members.js';
-import { getLatestCode } from '../support/messages.js';
+import { deliverMessages, getLatestCode } from '../support/messages.js';
 
 function suspendMember(moderator, member) {
   return moderator.api
@@ -42,6 +42,16 @@ describe('suspension', () => {
     expect((await signIn(member)).body.error.message).toBe(
       'Your account is suspended: Repeated spam',
     );
+  });
+
+  it('e-mails the reason to the member', async () => {
+    const member = await createMember();
+
+    await suspendMember(await createModerator(), member);
+
+    expect(await deliverMessages()).toMatchObject([
+      { to: member.email, body: 'Reason: Repeated spam' },
+    ]);
   });
 
   it('allows sign-in after the member is restored', async () => {

@@ -37,7 +37,7 @@ function LogEntryCard({ entry }) {
           </Text>
           {Boolean(reason) && <Text>{`“${reason}”`}</Text>}
           <Text variant="caption" color="textMuted">
-            {joinDetails(moderatorName, formatDateTime(createdAt))}
+            {joinDetails(formatDateTime(createdAt), moderatorName)}
           </Text>
         </Column>
       </Row>

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { WebView } from '../../../src/device/WebView';
 import { buildProvider } from '../../support/guideFactories';
 import { buildPage } from '../../support/mockApi';
+import { pressAndroidBackButton } from '../../support/phoneEvents';
 import { pressButton, renderApp } from '../../support/renderApp';
 
 jest.mock('react-native-webview', () => {
@@ -41,15 +42,16 @@ describe('in-app browser', () => {
     expect(screen.getByRole('heading', { name: 'bank.example' })).toBeOnTheScreen();
   });
 
-  it('goes back in the page’s history on the hardware back button', async () => {
-    const webView = await openProviderPage();
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    fireEvent(webView, 'navigationStateChange', { url: PROVIDER.url, canGoBack: true });
-    const [, handleBackPress] = addListener.mock.lastCall;
+  if (Platform.OS === 'android') {
+    it('goes back in the page’s history on the back button', async () => {
+      const webView = await openProviderPage();
+      fireEvent(webView, 'navigationStateChange', { url: PROVIDER.url, canGoBack: true });
 
-    expect(handleBackPress()).toBe(true);
-    expect(mockGoBack).toHaveBeenCalled();
-  });
+      await pressAndroidBackButton();
+
+      expect(mockGoBack).toHaveBeenCalled();
+    });
+  }
 
   it('hands the page to the system browser', async () => {
     await openProviderPage();
