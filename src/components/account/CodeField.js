@@ -10,6 +10,14 @@ export function CodeField({ value, onChange, error }) {
   const { t } = useTranslation('account');
   const styles = useStyles();
 
+  function changeText(text) {
+    const digits = text.replace(/\D/g, '');
+    // Typing, paste and autofill append to a refused code. The appended digits replace it.
+    const startIndex =
+      error && value.length === CODE_LENGTH && digits.length > CODE_LENGTH ? CODE_LENGTH : 0;
+    onChange(digits.slice(startIndex, startIndex + CODE_LENGTH));
+  }
+
   return (
     <Field error={error}>
       <View>
@@ -32,7 +40,7 @@ export function CodeField({ value, onChange, error }) {
         <TextInput
           aria-label={t('code.label')}
           value={value}
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+          onChangeText={changeText}
           autoFocus
           caretHidden
           inputMode="numeric"

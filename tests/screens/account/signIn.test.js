@@ -38,6 +38,18 @@ describe('sign-in', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('That code isn’t right.');
   });
 
+  it('replaces a wrong code with one that autofill appends', async () => {
+    const { listRequests } = await requestCode({
+      'POST /auth/verify': buildRefusal(422, 'That code isn’t right.'),
+    });
+    await typeText('Six-digit code', '123456');
+    await screen.findByRole('alert');
+
+    await typeText('Six-digit code', '123456654321');
+
+    expect(listRequests('POST /auth/verify').at(-1).body.code).toBe('654321');
+  });
+
   it('offers no resending during the countdown', async () => {
     await requestCode();
 
