@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import * as ticketsApi from '../../api/tickets';
+import { OFFLINE_QUERY } from '../../services/offlineCache';
 import { usePagedQuery } from '../usePagedQuery';
 
 // `role` is 'member' for the viewer's own tickets, or 'moderator' for those in the queue.
@@ -12,6 +13,7 @@ export function useTickets(role, params) {
     queryKey: [...QUERY_KEYS_BY_ROLE[role], 'list'],
     fetchPage: (pageParams) => ticketsApi.listTickets(role, pageParams),
     params,
+    ...(role === 'member' && OFFLINE_QUERY),
   });
 }
 
@@ -19,6 +21,7 @@ export function useTicket(role, ticketId) {
   return useQuery({
     queryKey: [...QUERY_KEYS_BY_ROLE[role], 'detail', ticketId],
     queryFn: () => ticketsApi.getTicket(role, ticketId),
+    ...(role === 'member' && OFFLINE_QUERY),
   });
 }
 

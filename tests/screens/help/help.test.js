@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../../support/factories';
 import { buildArticle, buildTicket } from '../../support/guideFactories';
 import { buildPage } from '../../support/mockApi';
@@ -33,6 +34,14 @@ describe('help desk', () => {
 
     await screen.findByText(/We can’t reach Turkuaz/);
     expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('Thank you');
+  });
+
+  it('saves an opened ticket for offline reading', async () => {
+    await renderTicket('answered');
+
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('queryCache')).toContain('We moved it.'),
+    );
   });
 
   it('offers no reply on a closed ticket', async () => {
