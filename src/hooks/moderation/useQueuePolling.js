@@ -5,9 +5,14 @@ import { useIsAppActive } from '../useIsAppActive';
 
 export const POLL_INTERVAL_MS = 5000;
 
+/** A query with no data is skipped, since each attempt would replace its error with a skeleton. */
 function refetchQueues() {
   queryClient.refetchQueries(
-    { queryKey: ['moderation'], type: 'active' },
+    {
+      queryKey: ['moderation'],
+      type: 'active',
+      predicate: ({ state }) => state.data !== undefined,
+    },
     { cancelRefetch: false },
   );
 }

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { POLL_INTERVAL_MS } from '../../../src/hooks/moderation/useQueuePolling';
 import { buildAccount } from '../../support/factories';
 import { buildTicket } from '../../support/guideFactories';
-import { buildPage } from '../../support/mockApi';
+import { buildPage, buildRefusal } from '../../support/mockApi';
 import { changeAppState } from '../../support/phoneEvents';
 import { pressButton, renderApp } from '../../support/renderApp';
 
@@ -76,6 +76,17 @@ describe('moderation queues', () => {
     await advancePollInterval();
 
     expect(listRequests('GET /moderation/counts')).toHaveLength(requestCount);
+  });
+
+  it('does not poll a queue that failed to load', async () => {
+    const { listRequests } = await renderAsModerator('/moderation?queue=tickets', {
+      'GET /moderation/tickets': buildRefusal(429, 'Try again later.'),
+    });
+    await screen.findByText('Try again later.');
+
+    await advancePollInterval();
+
+    expect(listRequests('GET /moderation/tickets')).toHaveLength(1);
   });
 
   it('shows the total of the queues in the profile menu', async () => {
