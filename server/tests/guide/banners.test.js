@@ -3,6 +3,7 @@ import { db } from '../../src/db.js';
 import { guestApi } from '../support/api.js';
 import { postEditorItem } from '../support/editors.js';
 import { createListing, updateListing } from '../support/factories.js';
+import { downloadFile } from '../support/media.js';
 
 async function listBanners() {
   return (await guestApi.get('/ads/banners?city=istanbul').expect(200)).body.items;
@@ -41,6 +42,15 @@ describe('banners', () => {
     );
 
     expect((await api.get(path)).body).toMatchObject({ viewCount: 2, tapCount: 1 });
+  });
+
+  it('keeps a banner’s image when its moderator deletes their account', async () => {
+    const { api } = await postEditorItem('banners');
+
+    await api.delete('/me').expect(204);
+
+    const [{ photo }] = await listBanners();
+    expect((await downloadFile(photo.url)).status).toBe(200);
   });
 
   it('deletes the image with the banner', async () => {

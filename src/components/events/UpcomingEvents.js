@@ -13,7 +13,9 @@ export function UpcomingEvents({ city }) {
   const query = useEvents({ city, limit: EVENT_COUNT });
   return (
     <Column gap={12}>
-      <Text color="textMuted">{t('emptyDay', { city: getCityName(city) })}</Text>
+      {query.data?.length !== 0 && (
+        <Text color="textMuted">{t('emptyDay', { city: getCityName(city) })}</Text>
+      )}
       <InlineQueryView
         query={query}
         skeleton={<SkeletonList shape="thumbnail" count={1} isPadded={false} />}

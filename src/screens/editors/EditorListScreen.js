@@ -34,7 +34,17 @@ export function EditorListScreen({ navigation, route }) {
             <ListRow {...EDITORS[resource].describeItem(item)} onPress={() => openForm(item.id)} />
           </Card>
         )}
-        empty={<EmptyState title={t('common:nothingFound')} message={t('empty')} />}
+        empty={
+          q ? (
+            <EmptyState title={t('common:nothingFound')} message={t('empty')} />
+          ) : (
+            <EmptyState
+              artwork="bookings"
+              title={t('noItems.title')}
+              message={t('noItems.message')}
+            />
+          )
+        }
       />
       <FloatingButton
         as={WriteButton}

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount, buildListing } from '../../support/factories';
 import { buildArticle, buildChannel, buildEvent } from '../../support/guideFactories';
-import { buildRefusal } from '../../support/mockApi';
+import { buildPage, buildRefusal } from '../../support/mockApi';
 import { pressButton, renderApp, typeText } from '../../support/renderApp';
 
 function renderEditor(path, responses) {
@@ -68,6 +68,12 @@ describe('editors', () => {
     await pressButton('Publish');
 
     expect(await screen.findByText('Use https.')).toBeOnTheScreen();
+  });
+
+  it('invites the first entry of an empty list', async () => {
+    await renderEditor('events', { 'GET /moderation/events': buildPage() });
+
+    expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
   });
 
   it('requires a banner’s image', async () => {

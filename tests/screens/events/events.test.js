@@ -46,6 +46,14 @@ describe('events', () => {
     await waitFor(() => expect(listRequests('GET /events/dates')).toHaveLength(2));
   });
 
+  it('shows one message for a city with no events', async () => {
+    await renderApp({ path: '/events', responses: { 'GET /events': buildPage() } });
+
+    await screen.findByText('No events coming up');
+
+    expect(screen.queryByText(/on this day/)).toBeNull();
+  });
+
   it('offers upcoming events on a day with none', async () => {
     await renderApp({
       path: '/events',
