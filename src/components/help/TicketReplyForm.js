@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../constants/limits';
 import { useCloseTicket, useReplyToTicket } from '../../hooks/help/useTickets';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import { Button, FormScreen, FormTextField } from '../ui';
+import { Button, FormScreen, FormTextField, StatusBadge } from '../ui';
 import { TicketThread } from './TicketThread';
 
 export function TicketReplyForm({ title, ticket, viewerRole }) {
@@ -28,6 +28,7 @@ export function TicketReplyForm({ title, ticket, viewerRole }) {
     <FormScreen
       scrollRef={scrollRef}
       title={title}
+      actions={<StatusBadge namespace="help" status={ticket.status} />}
       submitLabel={t('sendReply')}
       isDirty={formState.isDirty}
       isBusy={replyMutation.isPending}

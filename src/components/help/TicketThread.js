@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Column, Row, StatusBadge, Text } from '../ui';
+import { Column, Text } from '../ui';
 import { TicketMessage } from './TicketMessage';
 
 /** `onLastReplyLayout` receives the vertical offset of the latest reply. */
@@ -8,14 +8,10 @@ export function TicketThread({ ticket, onLastReplyLayout }) {
 
   return (
     <Column gap={12}>
-      <Row align="flex-start">
-        <Column fill>
-          <Text role="heading" variant="section">
-            {ticket.subject}
-          </Text>
-        </Column>
-        <StatusBadge namespace="help" status={ticket.status} />
-      </Row>
+      <Text role="heading" variant="section">
+        {ticket.subject}
+      </Text>
+
       {ticket.messages.map((message) => (
         <View
           key={message.id}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useTicket } from '../../hooks/help/useTickets';
-import { Notice, QueryScreen, Screen, ScrollContent } from '../ui';
+import { Notice, QueryScreen, Screen, ScrollContent, StatusBadge } from '../ui';
 import { TicketReplyForm } from './TicketReplyForm';
 import { TicketThread } from './TicketThread';
 
@@ -13,7 +13,7 @@ export function TicketView({ ticketId, viewerRole, closedAction }) {
     <QueryScreen query={useTicket(viewerRole, ticketId)} title={title}>
       {(ticket) =>
         ticket.status === 'closed' ? (
-          <Screen title={title}>
+          <Screen title={title} actions={<StatusBadge namespace="help" status="closed" />}>
             <ScrollContent>
               <TicketThread ticket={ticket} />
               <Notice tone="neutral" icon="checkmark-done" text={t('closedNotice')} />
