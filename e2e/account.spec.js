@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { enqueueNotification } from '../server/src/services/notificationService.js';
 import {
   buildImage,
   createListing,
@@ -55,6 +56,19 @@ test('Acceptance check 6: channel rule', async ({ page, openApp }) => {
 
   await expect(page.getByRole('alert')).toContainText('Keep at least one channel on');
   await expect(pushSwitch).toBeChecked();
+});
+
+test('a verified phone number enables the SMS toggles', async ({ page, openApp }) => {
+  const smsSwitch = page.getByRole('switch', { name: 'Favorites: SMS' });
+  await openApp('/notifications/settings', await createUser());
+  await expect(smsSwitch).toBeDisabled();
+
+  await getButton(page, /^Add a phone number/).click();
+  await getField(page, 'Phone number').fill('0 (532) 000 11 99');
+  await getButton(page, 'Send code').click();
+  await getField(page, 'Six-digit code').fill(await readSignInCode(page, '+905320001199'));
+
+  await expect(smsSwitch).toBeEnabled();
 });
 
 test('a change to a favorite listing shows a badge and sends a push', async ({ page, openApp }) => {
@@ -117,4 +131,26 @@ test('a failed avatar upload succeeds on retry', async ({ page, openApp, databas
   await expect
     .poll(() => database('media').where({ userId: user.id }))
     .toMatchObject([{ width: 2048, referenceCount: 1 }]);
+});
+
+test('a swipe deletes a notification without opening it', async ({ page, openApp, database }) => {
+  const user = await createUser();
+  await database.transaction((transaction) =>
+    enqueueNotification(transaction, {
+      userId: user.id,
+      topic: 'account',
+      type: 'accountRestored',
+      link: '/legal/terms',
+    }),
+  );
+  await openApp('/notifications', user);
+  const card = getButton(page, /^Your Turkuaz account was restored/);
+  await card.hover();
+
+  await page.mouse.down();
+  await page.mouse.move(20, (await card.boundingBox()).y + 30, { steps: 12 });
+  await page.mouse.up();
+  await getButton(page, 'Delete').click();
+
+  await expect(getText(page, 'You’re all caught up')).toBeVisible();
 });

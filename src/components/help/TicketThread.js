@@ -1,19 +1,26 @@
-import { Column, Row, StatusBadge, Text } from '../ui';
+import { View } from 'react-native';
+import { Column, Text } from '../ui';
 import { TicketMessage } from './TicketMessage';
 
-export function TicketThread({ ticket }) {
+/** `onLastReplyLayout` receives the vertical offset of the latest reply. */
+export function TicketThread({ ticket, onLastReplyLayout }) {
+  const lastReply = ticket.messages.slice(1).at(-1);
+
   return (
     <Column gap={12}>
-      <Row>
-        <Column fill>
-          <Text role="heading" variant="section">
-            {ticket.subject}
-          </Text>
-        </Column>
-        <StatusBadge namespace="help" status={ticket.status} />
-      </Row>
+      <Text role="heading" variant="section">
+        {ticket.subject}
+      </Text>
+
       {ticket.messages.map((message) => (
-        <TicketMessage key={message.id} message={message} author={ticket.author} />
+        <View
+          key={message.id}
+          onLayout={({ nativeEvent }) =>
+            message === lastReply && onLastReplyLayout?.(nativeEvent.layout.y)
+          }
+        >
+          <TicketMessage message={message} author={ticket.author} />
+        </View>
       ))}
     </Column>
   );

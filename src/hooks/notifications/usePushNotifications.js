@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { setPushToken } from '../../api/account';
 import { useDevice } from '../../contexts/DeviceContext';
 import { refreshQueries } from '../../services/queryClient';
+import { dismissModals } from '../../stores/modalStore';
 import { createMemberStore } from '../../stores/persistedStore';
 import { useMember } from '../../stores/sessionStore';
 import { useIsOffline } from '../useIsOffline';
@@ -31,11 +32,19 @@ export function usePushNotifications() {
   const canReceivePushes = Boolean(useMember() && pushService);
   const { mutate: register } = useMutation({
     mutationFn: registerDevice,
+    scope: { id: 'pushRegistration' },
     retry: 3,
     meta: { isSilent: true },
   });
 
-  useEffect(() => notifications.onOpen(linkTo), [notifications, linkTo]);
+  useEffect(
+    () =>
+      notifications.onOpen((link) => {
+        dismissModals();
+        linkTo(link);
+      }),
+    [notifications, linkTo],
+  );
 
   // `hasPermission` repeats the registration after the user allows notifications in the settings.
   useEffect(() => {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { useModalStore } from '../../../src/stores/modalStore';
 import { buildAccount } from '../../support/factories';
 import { buildRefusal, NETWORK_FAILURE } from '../../support/mockApi';
 import { pressButton, renderApp, typeText } from '../../support/renderApp';
@@ -37,6 +38,18 @@ describe('sign-in', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('That code isn’t right.');
   });
 
+  it('replaces a wrong code with one that autofill appends', async () => {
+    const { listRequests } = await requestCode({
+      'POST /auth/verify': buildRefusal(422, 'That code isn’t right.'),
+    });
+    await typeText('Six-digit code', '123456');
+    await screen.findByRole('alert');
+
+    await typeText('Six-digit code', '123456654321');
+
+    expect(listRequests('POST /auth/verify').at(-1).body.code).toBe('654321');
+  });
+
   it('offers no resending during the countdown', async () => {
     await requestCode();
 
@@ -51,6 +64,12 @@ describe('sign-in', () => {
     await screen.findByText(/We can’t reach Turkuaz/);
 
     expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('0532 000 11 22');
+  });
+
+  it('closes for a member who opens it by a deep link', async () => {
+    await renderApp({ path: '/sign-in', user: buildAccount() });
+
+    expect(await screen.findByRole('button', { name: /^Change city/ })).toBeOnTheScreen();
   });
 
   it('offers only e-mail if the server has no SMS sender', async () => {
@@ -114,6 +133,18 @@ describe('revoked session', () => {
     await renderRevokedSession();
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it('closes an open sheet', async () => {
+    await renderApp({
+      user: buildAccount(),
+      responses: { 'GET /cities': buildRefusal(401, 'Sign in.') },
+    });
+
+    await pressButton(/^Change city/);
+
+    await screen.findByText(/You’ve been signed out/);
+    expect(useModalStore.getState().modals).toEqual([]);
   });
 
   it('tells the member that they were signed out', async () => {
