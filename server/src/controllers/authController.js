@@ -20,6 +20,6 @@ export async function verifyCode(request, response) {
 }
 
 export async function signOut(request, response) {
-  await revokeSession(request.user.sessionId);
+  await revokeSession({ sessionId: request.user.sessionId, userId: request.user.id });
   response.status(204).end();
 }

@@ -4,6 +4,7 @@ import { UnauthorizedError } from '../errors.js';
 import * as sessionModel from '../models/sessionModel.js';
 import { disconnectSession, disconnectUser } from '../realtime/emitter.js';
 import { runAfterCommit } from '../utils/transactions.js';
+import { endLocationShares } from './conversationService.js';
 
 function hashToken(token) {
   return createHash('sha256').update(token).digest('hex');
@@ -34,12 +35,17 @@ export function registerPushToken({ sessionId, pushToken }) {
   );
 }
 
-export async function revokeSession(sessionId) {
-  await sessionModel.deleteSession(db, sessionId);
+/** Also ends the user's location shares, which a signed-out device can neither update nor stop. */
+export async function revokeSession({ sessionId, userId }) {
+  await db.transaction(async (transaction) => {
+    await sessionModel.deleteSession(transaction, sessionId);
+    await endLocationShares(transaction, { fromId: userId });
+  });
   disconnectSession(sessionId);
 }
 
 export async function revokeUserSessions(transaction, userId) {
   await sessionModel.deleteUserSessions(transaction, userId);
+  await endLocationShares(transaction, { fromId: userId });
   runAfterCommit(transaction, () => disconnectUser(userId));
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { db } from '../../src/db.js';
 import { expireLocationShares } from '../../src/services/locationShareService.js';
+import { suspendMember } from '../../src/services/suspensionService.js';
 import { connectSocket, waitForEvent } from '../support/api.js';
 import { advanceTime } from '../support/clock.js';
 import {
@@ -9,6 +10,7 @@ import {
   listItems,
   postLocationShare,
 } from '../support/community.js';
+import { createModerator } from '../support/members.js';
 
 const NEXT_POSITION = { lat: 41.025631, lng: 28.974169 };
 
@@ -97,6 +99,7 @@ describe('live location', () => {
       createFriends,
       ({ anna, deniz }) => deniz.api.delete(`/members/${anna.id}/friendship`),
     ],
+    ['sign-out', createFriends, ({ anna }) => anna.api.post('/auth/sign-out')],
     ['a block', createFriends, ({ anna, deniz }) => anna.api.put(`/members/${deniz.id}/block`)],
     [
       'a block in Meet',
@@ -116,6 +119,15 @@ describe('live location', () => {
 
     expect((await ending).id).toBe(testContext.share.id);
     expect(await db('locationShares')).toEqual([]);
+  });
+
+  it('is erased by a suspension of its sender', async () => {
+    const { anna, listShares } = await startShare();
+    const moderator = await createModerator();
+
+    await suspendMember({ userId: anna.id, moderatorId: moderator.id, reason: 'Spam.' });
+
+    expect(await listShares()).toEqual([]);
   });
 
   it('replaces the member’s earlier share in the thread', async () => {
