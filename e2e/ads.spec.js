@@ -1,4 +1,4 @@
-import { createActiveAd } from '../server/tests/support/bookingFactories.js';
+import { createActiveAd } from '../server/tests/support/adFactories.js';
 import { buildImage, createUser } from '../server/tests/support/factories.js';
 import {
   chooseFromLibrary,

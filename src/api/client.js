@@ -4,7 +4,7 @@ import i18n from '../locales/i18n';
 const REQUEST_TIMEOUT_MS = 15_000;
 
 /** A failed request. `message` is for the user. `status` is undefined if no response arrived. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({ status, code, message, fields = {} }) {
     super(message);
     this.status = status;

@@ -4,8 +4,8 @@ import { db } from '../../src/db.js';
 import { logModerationAction } from '../../src/models/moderationLogModel.js';
 import { serializePhoto } from '../../src/serializers/mediaSerializer.js';
 import { guestApi, listNotifications } from '../support/api.js';
+import { buildAdInput } from '../support/adFactories.js';
 import {
-  buildAdInput,
   buildListingInput,
   createHotel,
   createTaxiOperator,

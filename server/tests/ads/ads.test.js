@@ -4,7 +4,7 @@ import { db } from '../../src/db.js';
 import { expireAds } from '../../src/services/adService.js';
 import { adTargets } from '../../src/services/reportTargets/adTargets.js';
 import { guestApi, listNotifications } from '../support/api.js';
-import { buildAdInput, createActiveAd } from '../support/bookingFactories.js';
+import { buildAdInput, createActiveAd } from '../support/adFactories.js';
 import { fetchAllPages } from '../support/catalog.js';
 import { advanceTime, setTime } from '../support/clock.js';
 import { createBlock, createPhoto } from '../support/factories.js';

@@ -3,7 +3,7 @@ import { down, up } from '../../migrations/370_create_word_indexes.js';
 import { db } from '../../src/db.js';
 import { saveAdVersion } from '../../src/models/adModel.js';
 import { guestApi } from '../support/api.js';
-import { buildAdInput, createActiveAd } from '../support/bookingFactories.js';
+import { buildAdInput, createActiveAd } from '../support/adFactories.js';
 import { createUser } from '../support/factories.js';
 import { createMember } from '../support/members.js';
 

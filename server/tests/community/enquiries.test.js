@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createActiveAd } from '../support/bookingFactories.js';
+import { createActiveAd } from '../support/adFactories.js';
 import { advanceTime } from '../support/clock.js';
 import {
   createFriends,

@@ -1,9 +1,7 @@
-import { db } from '../../src/db.js';
-import { insertAd } from '../../src/models/adModel.js';
 import { createBooking } from '../../src/services/bookingService.js';
 import * as offerService from '../../src/services/offerService.js';
 import { createTaxiRequest } from '../../src/services/taxiService.js';
-import { addDays, addToNow, getTurkeyDate } from '../../src/utils/turkeyTime.js';
+import { addDays, getTurkeyDate } from '../../src/utils/turkeyTime.js';
 import { createListing } from './factories.js';
 
 // The end-to-end tests also use these factories, so this module does not import vitest.
@@ -85,30 +83,4 @@ export function buildTaxiInput(operator, fields) {
 
 export function requestTaxi(member, operator, fields) {
   return createTaxiRequest({ ...buildTaxiInput(operator, fields), userId: member.id });
-}
-
-export function buildAdInput(fields) {
-  return {
-    title: 'Three-seat sofa',
-    description: '',
-    category: 'furniture',
-    city: 'istanbul',
-    photoIds: [],
-    contactMethod: 'chat',
-    ...fields,
-  };
-}
-
-/** Creates an approved ad, and returns its id. */
-export function createActiveAd(seller, fields) {
-  return insertAd(
-    db,
-    buildAdInput({
-      userId: seller.id,
-      status: 'active',
-      publishedAt: new Date(),
-      expiresAt: addToNow(30, 'day'),
-      ...fields,
-    }),
-  );
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildAd, buildBooking, buildOwnedListing } from '../../support/bookingFactories';
+import { buildAd } from '../../support/adFactories';
+import { buildBooking, buildOwnedListing } from '../../support/bookingFactories';
 import { buildAccount } from '../../support/factories';
 import { buildPage } from '../../support/mockApi';
 import { pressButton, renderApp } from '../../support/renderApp';

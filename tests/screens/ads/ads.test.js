@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { buildAd } from '../../support/bookingFactories';
+import { buildAd } from '../../support/adFactories';
 import { buildAccount } from '../../support/factories';
 import { buildPage } from '../../support/mockApi';
 import { pressButton, renderApp, setOffline, typeText } from '../../support/renderApp';
