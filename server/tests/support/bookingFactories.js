@@ -7,7 +7,7 @@ import { createListing } from './factories.js';
 // The end-to-end tests also use these factories, so this module does not import vitest.
 
 export const GALATA = { lat: 41.0256, lng: 28.9742, text: 'Galata Tower, Beyoğlu' };
-export const KUZGUNCUK = { lat: 41.0355, lng: 29.0312, text: 'Kuzguncuk, Üsküdar' };
+const KUZGUNCUK = { lat: 41.0355, lng: 29.0312, text: 'Kuzguncuk, Üsküdar' };
 
 export function getFutureDate(dayCount) {
   return addDays(getTurkeyDate(), dayCount);
