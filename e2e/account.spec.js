@@ -47,7 +47,7 @@ test('a guest taps the heart, signs in, and finds the place in Favorites', async
   await expect(getButton(page, 'Remove Hagia Sophia from favorites')).toBeVisible();
 });
 
-test('Acceptance check 6: channel rule', async ({ page, openApp }) => {
+test('Acceptance check 6: Channel rule', async ({ page, openApp }) => {
   await openApp('/notifications/settings', await createUser());
   await page.getByRole('switch', { name: 'Bookings and taxi: E-mail' }).click();
   const pushSwitch = page.getByRole('switch', { name: 'Bookings and taxi: Push' });

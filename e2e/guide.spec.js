@@ -20,7 +20,7 @@ function readStorage(page, key) {
   return page.evaluate((storageKey) => localStorage.getItem(storageKey) ?? '', key);
 }
 
-test('Acceptance check 5: favorite update', async ({ page, openApp, openSecondApp }) => {
+test('Acceptance check 5: Favorite update', async ({ page, openApp, openSecondApp }) => {
   const event = await createEvent({ title: 'Harbour jazz' });
   await openApp(`/events/${event.id}`, await createUser());
   await getButton(page, 'Save Harbour jazz').click();
@@ -47,7 +47,7 @@ test('Acceptance check 5: favorite update', async ({ page, openApp, openSecondAp
   await expect(getButton(page, /Harbour jazz Concert · Istanbul$/)).toBeVisible();
 });
 
-test('Acceptance check 9: offline mode', async ({ page, openApp }) => {
+test('Acceptance check 9: Offline mode', async ({ page, openApp }) => {
   await openApp('/guide', await createUser());
   await getButton(page, /^Your first trip to Turkey/).click();
   await expect(getText(page, 'Before you book')).toBeVisible();
@@ -63,7 +63,7 @@ test('Acceptance check 9: offline mode', async ({ page, openApp }) => {
   await expect(getButton(page, 'Write a tip')).toBeDisabled();
 });
 
-test('Acceptance check 11: bills', async ({ page, openApp }) => {
+test('Acceptance check 11: Bills', async ({ page, openApp }) => {
   await openApp('/bills', await createUser());
   await page.route('https://oim.igdas.com.tr/**', (route) =>
     route.fulfill({ contentType: 'text/html; charset=utf-8', body: PROVIDER_PAGE }),
