@@ -13,3 +13,7 @@ export function showSuccessToast(message) {
 export function showErrorToast(message) {
   showToast('error', message);
 }
+
+export function hideToast() {
+  Toast.hide();
+}

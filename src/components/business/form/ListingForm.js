@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUploads } from '../../../hooks/media/useUploads';
+import { hideToast } from '../../../services/toast';
 import { setFieldErrors, showInvalidFormToast } from '../../../utils/forms';
 import { convertToListingInput, createListingFormValues } from '../../../utils/listingForm';
 import { Carousel, Chip, FormScreen, Text } from '../../ui';
@@ -86,7 +87,10 @@ export function ListingForm({
 
   /** `handleSubmit` validates only the mounted fields, which are those of the current step. */
   function createStepOpener(index) {
-    return form.handleSubmit(() => setStepIndex(index), showInvalidFormToast);
+    return form.handleSubmit(() => {
+      hideToast();
+      setStepIndex(index);
+    }, showInvalidFormToast);
   }
 
   const stepChips = (
